@@ -1,0 +1,6 @@
+export { useClockValue } from './useClockValue.js';
+export { useDeviceValue } from './useDeviceValue.js';
+export { useIsOnline } from './useIsOnline.js';
+export { useKeptQuery } from './useKeptQuery.js';
+export { useLeaveGuard } from './useLeaveGuard.js';
+export { useSave } from './useSave.js';
