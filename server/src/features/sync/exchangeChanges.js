@@ -1,0 +1,37 @@
+import { recordKey, recordSchema } from '@platespeak/rules/recordSchemas';
+
+/** A page ends at whichever limit it meets first. */
+export const PAGE_LIMITS = { count: 2000, bytes: 1024 * 1024 };
+
+/** Keeps the newest valid change to each record. A bad change is rejected alone. */
+function checkChanges(changes) {
+  const newest = new Map();
+  const rejected = [];
+  changes.forEach((change, index) => {
+    const { data: record, error } = recordSchema.safeParse(change);
+    if (error) {
+      rejected.push({ index, reason: error.issues[0].message });
+      return;
+    }
+    const rival = newest.get(recordKey(record));
+    if (!rival || record.updatedAt > rival.updatedAt) newest.set(recordKey(record), record);
+  });
+  return { valid: [...newest.values()], rejected };
+}
+
+function without(records, others) {
+  const keys = new Set(others.map(recordKey));
+  return records.filter((record) => !keys.has(recordKey(record)));
+}
+
+export async function exchangeChanges({ store }, userId, { cursor, changes }) {
+  const { valid, rejected } = checkChanges(changes);
+  const written = valid.length > 0 ? await store.records.putIfNewer(userId, valid) : [];
+
+  // The record that beat a change may lie before the cursor, where no page would bring it.
+  const lost = without(valid, written);
+  const winners = lost.length > 0 ? await store.records.find(userId, lost) : [];
+
+  const page = await store.records.pageAfter(userId, cursor, PAGE_LIMITS);
+  return { ...page, records: [...without(winners, page.records), ...page.records], rejected };
+}
