@@ -1,4 +1,5 @@
-const COLUMNS = 'user_id AS "userId", request_id AS "requestId", reason, cost, state, outcome';
+const COLUMNS = `user_id AS "userId", request_id AS "requestId", reason, cost, state, outcome,
+  created_at AS "createdAt"`;
 
 export const aiRequests = (query) => ({
   async add({ userId, requestId, reason, cost, createdAt }) {

@@ -41,6 +41,10 @@ export const signInCodes = (query) => ({
     return taken.length > 0;
   },
 
+  async remove(email) {
+    await query('DELETE FROM sign_in_codes WHERE email = $1', [email]);
+  },
+
   async removeExpired(now) {
     await query(
       `DELETE FROM sign_in_codes

@@ -18,11 +18,7 @@ export const users = (query) => ({
   },
 
   /** Removes the user and every row that is theirs. */
-  async remove({ id, email }) {
-    await query(
-      `WITH code AS (DELETE FROM sign_in_codes WHERE email = $2)
-       DELETE FROM users WHERE id = $1`,
-      [id, email],
-    );
+  async remove(userId) {
+    await query('DELETE FROM users WHERE id = $1', [userId]);
   },
 });
