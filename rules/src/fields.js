@@ -29,6 +29,10 @@ export function count(label, min, max) {
   return amount(label, min, max).int(`${label} must be a whole number`);
 }
 
+export function optional(schema) {
+  return schema.nullable().default(null);
+}
+
 export const NAME_LIMIT = 80;
 export const TEMPLATE_NAME_LIMIT = 40;
 export const NOTE_LIMIT = 500;
@@ -39,6 +43,7 @@ export const fields = {
   id: z.string().regex(/^[\w.:-]{1,100}$/, 'Not a valid id'),
   timestamp: z.iso.datetime({ precision: 3, error: 'Not a valid time' }),
   day: z.iso.date('Not a valid day').regex(/^(19|2\d)/, 'Not a valid day'),
+  time: z.iso.time({ precision: -1, error: 'Enter a time like 18:30' }),
   name: text('Name', { min: 1, max: NAME_LIMIT }),
   templateName: text('Name', { min: 1, max: TEMPLATE_NAME_LIMIT }),
   note: text('Note', { max: NOTE_LIMIT }),

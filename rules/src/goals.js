@@ -19,14 +19,18 @@ function calorieFactor(goalTypes) {
 }
 
 /** Carbs take what protein and fat leave, so the macros add up to the calories. */
+export function withCarbs({ calories, protein, fat }) {
+  const kcalLeft = calories - protein * KCAL_PER_GRAM.protein - fat * KCAL_PER_GRAM.fat;
+  return { calories, protein, carbs: Math.round(kcalLeft / KCAL_PER_GRAM.carbs), fat };
+}
+
 export function defaultTargets({ bodyWeightKg = ASSUMED_BODY_WEIGHT_KG, goalTypes = [] } = {}) {
   const wanted = bodyWeightKg * MAINTENANCE_KCAL_PER_KG * calorieFactor(goalTypes);
   const calories = Math.min(CALORIE_CEILING, Math.max(CALORIE_FLOOR, Math.round(wanted / 50) * 50));
   const mostProtein = (calories * MOST_PROTEIN_SHARE) / KCAL_PER_GRAM.protein;
   const protein = Math.round(Math.min(bodyWeightKg * PROTEIN_G_PER_KG, mostProtein));
   const fat = Math.round((calories * FAT_SHARE) / KCAL_PER_GRAM.fat);
-  const kcalLeft = calories - protein * KCAL_PER_GRAM.protein - fat * KCAL_PER_GRAM.fat;
-  return { calories, protein, carbs: Math.round(kcalLeft / KCAL_PER_GRAM.carbs), fat };
+  return withCarbs({ calories, protein, fat });
 }
 
 /** `{ calories, protein, carbs, fat }` from the user's goals, with defaults for any not set. */

@@ -1,14 +1,12 @@
 // Every kind of record that syncs. `type` names the kind, since a goal has a `kind` of its own.
 import { z } from 'zod';
-import { fields, goalTargets, problemWith } from './fields.js';
+import { fields, goalTargets, optional, problemWith } from './fields.js';
 import { GOAL_KINDS } from './goals.js';
 import { itemTotals, MEAL_TYPES } from './meals.js';
 import { EQUIPMENT, FITNESS_LEVELS, GOAL_TYPES, PERSONAS, PROFILE_ID } from './profile.js';
 
 /** The most changes that one sync call may carry. */
 export const SYNC_BATCH_LIMIT = 500;
-
-const optional = (schema) => schema.nullable().default(null);
 
 function record(type, shape) {
   return z.object({
@@ -59,6 +57,11 @@ export const mealItemSchema = z.object({
   // The user set these numbers, so later estimates reuse them.
   corrected: z.boolean().default(false),
 });
+
+export const mealItemsSchema = z
+  .array(mealItemSchema)
+  .min(1, 'Add at least one item')
+  .max(40, 'A meal can have up to 40 items');
 
 const profile = record('profile', {
   id: z.literal(PROFILE_ID),
@@ -135,10 +138,7 @@ const meal = record('meal', {
   mealType: z.enum(MEAL_TYPES),
   transcript: fields.transcript.default(''),
   assumptions: optional(fields.note),
-  items: z
-    .array(mealItemSchema)
-    .min(1, 'Add at least one item')
-    .max(40, 'A meal can have up to 40 items'),
+  items: mealItemsSchema,
   totalKcal: z.number(),
   estimated: z.boolean(),
   editedByUser: z.boolean(),

@@ -50,6 +50,15 @@ export function runsOfEqualSets(sets) {
   return runs;
 }
 
+/** "60 kg × 10 warm-up, 100 kg × 5 (3 sets)". */
+export function runsText(sets, shownUnit) {
+  const textOf = (run) =>
+    [setText(run, shownUnit), run.warmup && 'warm-up', run.count > 1 && `(${run.count} sets)`]
+      .filter(Boolean)
+      .join(' ');
+  return runsOfEqualSets(sets).map(textOf).join(', ');
+}
+
 /** "2 minutes 30 seconds". */
 export function spokenDuration(totalSeconds) {
   const minutes = Math.floor(totalSeconds / 60);

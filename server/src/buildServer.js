@@ -4,10 +4,12 @@ import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { answerError } from './answerError.js';
 import { ApiError } from './ApiError.js';
+import { accountRoutes } from './features/accounts/accountRoutes.js';
 import { requireSignIn } from './features/accounts/sessions.js';
 import { signInRoutes } from './features/accounts/signInRoutes.js';
 import { creditRoutes } from './features/credits/routes.js';
 import { syncRoutes } from './features/sync/routes.js';
+import { trainerRoutes } from './features/trainer/routes.js';
 
 // Routes that take records, audio or a photo set a larger limit of their own.
 const BODY_LIMIT = 16 * 1024;
@@ -42,5 +44,7 @@ export function buildServer(services, { logger, trustProxy, signInCallsPerIp } =
   app.register(signInRoutes, { ...services, signInCallsPerIp });
   app.register(creditRoutes, services);
   app.register(syncRoutes, services);
+  app.register(trainerRoutes, services);
+  app.register(accountRoutes, services);
   return app;
 }

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { toTimestamp } from '@platespeak/rules/days';
 import { createReceiptSigner } from '../../dev/server/receiptSigner.js';
+import { createPlatformIdentity } from '../../server/src/adapters/identity/index.js';
 import { createReceiptVerifier } from '../../server/src/adapters/receiptVerifier.js';
 import { buildServer } from '../../server/src/buildServer.js';
-import { migrate } from '../../server/src/postgres/migrate.js';
-import { createPostgresStore } from '../../server/src/postgres/store.js';
+import { openPostgresStore } from '../../server/src/postgres/store.js';
 import { startSession } from '../../server/src/features/accounts/sessions.js';
 import { createFakeAiClient } from './fakeAiClient.js';
 import { createTestDatabase } from './testDatabase.js';
@@ -15,16 +15,15 @@ import { createTestDatabase } from './testDatabase.js';
  */
 export async function startTestServer({ options, ...overrides } = {}) {
   const database = await createTestDatabase();
-  await migrate(database.url);
 
   const codes = new Map();
   const signer = createReceiptSigner();
-  const store = createPostgresStore(database.url);
+  const store = await openPostgresStore(database.url);
   const services = {
     store,
     aiClient: createFakeAiClient(),
     mailer: { sendSignInCode: async ({ email, code }) => codes.set(email, code) },
-    identity: {},
+    identity: createPlatformIdentity(),
     receipts: createReceiptVerifier(signer.publicKey),
     clock: { now: Date.now },
     ...overrides,

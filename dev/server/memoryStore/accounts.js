@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 export function users({ accounts }) {
   const withEmail = (email) => [...accounts.values()].find(({ user }) => user.email === email);
   return {
     async findOrAdd(user) {
-      if (!withEmail(user.email)) accounts.set(user.id, { user });
+      if (!withEmail(user.email)) accounts.set(user.id, { user, syncEpoch: randomUUID() });
       return withEmail(user.email).user;
     },
 
@@ -24,7 +26,9 @@ export function tokens({ accounts }) {
     async find(tokenHash) {
       const token = byHash.get(tokenHash);
       const account = accounts.get(token?.userId);
-      return account ? { expiresAt: token.expiresAt, user: account.user } : null;
+      return account
+        ? { expiresAt: token.expiresAt, syncEpoch: account.syncEpoch, user: account.user }
+        : null;
     },
 
     async renew(tokenHash, expiresAt) {

@@ -5,13 +5,13 @@ export function ledger({ partOf }) {
       const entries = entriesOf(userId);
       const isSame = ({ reason, refId }) => reason === entry.reason && refId === entry.refId;
       if (entries.some(isSame)) return false;
-      entries.push({ id: entries.length + 1, ...entry });
+      entries.push(entry);
       return true;
     },
 
     balance: async (userId) => entriesOf(userId).reduce((sum, { delta }) => sum + delta, 0),
 
-    after: async (userId, id, count) => entriesOf(userId).slice(id, id + count),
+    all: async (userId) => [...entriesOf(userId)],
   };
 }
 

@@ -1,5 +1,6 @@
 import { ApiError } from '@platespeak/server/src/ApiError.js';
 import { identities, signInCodes, tokens, users } from './accounts.js';
+import { coachMessages, recordHolders } from './coach.js';
 import { aiRequests, ledger } from './credits.js';
 import { records } from './records.js';
 
@@ -18,8 +19,10 @@ export function createMemoryStore() {
   const memory = { accounts, partOf };
   const subjects = {
     aiRequests: aiRequests(memory),
+    coachMessages: coachMessages(memory),
     identities: identities(memory),
     ledger: ledger(memory),
+    recordHolders: recordHolders(memory),
     records: records(memory),
     signInCodes: signInCodes(),
     tokens: tokens(memory),

@@ -24,6 +24,14 @@ export function records({ partOf }) {
       return keys.flatMap((key) => rows.get(recordKey(key))?.record ?? []);
     },
 
+    async forCoach(userId, days) {
+      return [...logOf(userId).rows.values()]
+        .map(({ record }) => record)
+        .filter(
+          ({ type, localDay }) => days.includes(localDay) || ['profile', 'goal'].includes(type),
+        );
+    },
+
     async pageAfter(userId, cursor, { count, bytes }) {
       const page = { records: [], cursor, hasMore: false };
       let bytesSoFar = 0;

@@ -1,6 +1,6 @@
 // A reading that no lifter would mean is no reading.
 import { z } from 'zod';
-import { fields } from '../fields.js';
+import { fields, optional } from '../fields.js';
 import { hasNumbers } from '../recordSchemas.js';
 import { convertWeight } from '../weights.js';
 import { couldBeEffort } from './groups.js';
@@ -9,8 +9,6 @@ const HEAVIEST_KG = { barbell: 505, dumbbell: 105, kettlebell: 100, bodyweight: 
 const LIGHTEST_UNNAMED = { barbell: 15, bodyweight: 5, hold: 5, cardio: Infinity };
 const MOST_UNNAMED_REPS = 50;
 const COUNTS_REPS = ['barbell', 'dumbbell', 'cable', 'machine'];
-
-const optional = (schema) => schema.nullable().default(null);
 
 /** One set as the reader gives it, and as the API sends it. */
 export const spokenSetSchema = z

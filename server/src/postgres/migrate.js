@@ -1,9 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 
-/** Gives the names of the migrations that it ran. Processes that start together take turns. */
+/** Processes that start together take turns. */
 export async function migrate(databaseUrl) {
-  const migrations = await runner({
+  await runner({
     databaseUrl: { connectionString: databaseUrl, connectionTimeoutMillis: 10_000 },
     dir: fileURLToPath(new URL('migrations', import.meta.url)),
     direction: 'up',
@@ -12,6 +12,8 @@ export async function migrate(databaseUrl) {
     singleTransaction: true,
     // A failure is thrown as well as logged, and the caller reports it.
     log: () => {},
+  }).catch((cause) => {
+    const reason = cause.message || cause.code;
+    throw new Error(`The database at DATABASE_URL could not be opened (${reason}).`, { cause });
   });
-  return migrations.map(({ name }) => name);
 }

@@ -32,6 +32,16 @@ export const records = (query) => ({
     return rows.map(({ body }) => body);
   },
 
+  /** The profile, the goals, and every record of these days. */
+  async forCoach(userId, days) {
+    const rows = await query(
+      `SELECT body FROM records
+       WHERE user_id = $1 AND (local_day = ANY ($2) OR type IN ('profile', 'goal'))`,
+      [userId, days],
+    );
+    return rows.map(({ body }) => body);
+  },
+
   /** What changed after a cursor, in order. A page may pass `bytes` by its last record. */
   async pageAfter(userId, cursor, { count, bytes }) {
     const rows = await query(

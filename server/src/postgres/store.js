@@ -1,8 +1,11 @@
 import { ApiError } from '../ApiError.js';
 import { aiRequests } from './aiRequests.js';
+import { coachMessages } from './coachMessages.js';
 import { openDatabase } from './database.js';
 import { identities } from './identities.js';
 import { ledger } from './ledger.js';
+import { migrate } from './migrate.js';
+import { recordHolders } from './recordHolders.js';
 import { records } from './records.js';
 import { signInCodes } from './signInCodes.js';
 import { tokens } from './tokens.js';
@@ -11,8 +14,10 @@ import { users } from './users.js';
 function subjectsOn(query) {
   return {
     aiRequests: aiRequests(query),
+    coachMessages: coachMessages(query),
     identities: identities(query),
     ledger: ledger(query),
+    recordHolders: recordHolders(query),
     records: records(query),
     signInCodes: signInCodes(query),
     tokens: tokens(query),
@@ -20,7 +25,9 @@ function subjectsOn(query) {
   };
 }
 
-export function createPostgresStore(databaseUrl) {
+/** Brings the database's tables up to date first. */
+export async function openPostgresStore(databaseUrl) {
+  await migrate(databaseUrl);
   const database = openDatabase(databaseUrl);
   return {
     ...subjectsOn(database.query),

@@ -9,14 +9,15 @@ export const tokens = (query) => ({
 
   async find(tokenHash) {
     const [row] = await query(
-      `SELECT expires_at AS "expiresAt", id, email, created_at AS "createdAt"
+      `SELECT expires_at AS "expiresAt", sync_epoch AS "syncEpoch",
+              id, email, created_at AS "createdAt"
        FROM tokens JOIN users ON users.id = user_id
        WHERE token_hash = $1`,
       [tokenHash],
     );
     if (!row) return null;
-    const { expiresAt, ...user } = row;
-    return { expiresAt, user };
+    const { expiresAt, syncEpoch, ...user } = row;
+    return { expiresAt, syncEpoch, user };
   },
 
   async renew(tokenHash, expiresAt) {

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { after, describe } from 'node:test';
 import { createMemoryStore } from '../../../dev/server/memoryStore/index.js';
-import { migrate } from '../../../server/src/postgres/migrate.js';
-import { createPostgresStore } from '../../../server/src/postgres/store.js';
+import { openPostgresStore } from '../../../server/src/postgres/store.js';
 import { createTestDatabase } from '../../support/testDatabase.js';
 
 export const NOON = '2026-03-02T12:00:00.000Z';
@@ -17,8 +16,7 @@ export const someUser = () => ({
 /** Declares the same tests for both stores: `await eachStore(({ store, addUser }) => { … })`. */
 export async function eachStore(declareTests) {
   const database = await createTestDatabase();
-  await migrate(database.url);
-  const stores = { PostgreSQL: createPostgresStore(database.url), memory: createMemoryStore() };
+  const stores = { PostgreSQL: await openPostgresStore(database.url), memory: createMemoryStore() };
 
   after(async () => {
     await stores.PostgreSQL.close();

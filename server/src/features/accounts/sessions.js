@@ -26,14 +26,14 @@ export async function startSession({ store, clock }, email) {
   const token = randomBytes(32).toString('base64url');
   const expiresAt = toTimestamp(clock.now() + TOKEN_LIFETIME_MS);
   await store.tokens.add({ tokenHash: hashOf(token), userId: user.id, expiresAt });
-  return { token, user, isNewUser: user.id === newUser.id };
+  return { token, user };
 }
 
 export async function endSession({ store }, request) {
   await store.tokens.remove(tokenHashOf(request));
 }
 
-async function signedInUser({ store, clock }, tokenHash) {
+async function openSession({ store, clock }, tokenHash) {
   const session = await store.tokens.find(tokenHash);
   const msLeft = session ? Date.parse(session.expiresAt) - clock.now() : 0;
   if (msLeft <= 0) throw new ApiError('unauthorized');
@@ -42,14 +42,17 @@ async function signedInUser({ store, clock }, tokenHash) {
   if (msLeft < TOKEN_LIFETIME_MS - DAY_MS) {
     await store.tokens.renew(tokenHash, toTimestamp(clock.now() + TOKEN_LIFETIME_MS));
   }
-  return session.user;
+  return session;
 }
 
 /** Sets `request.user` before the body is read. A route opts out with `config: { public: true }`. */
 export function requireSignIn(app, services) {
   app.decorateRequest('user', null);
+  app.decorateRequest('syncEpoch', null);
   app.addHook('preParsing', async (request) => {
     if (request.is404 || request.routeOptions.config.public) return;
-    request.user = await signedInUser(services, tokenHashOf(request));
+    const { user, syncEpoch } = await openSession(services, tokenHashOf(request));
+    request.user = user;
+    request.syncEpoch = syncEpoch;
   });
 }

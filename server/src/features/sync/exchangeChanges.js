@@ -35,3 +35,14 @@ export async function exchangeChanges({ store }, userId, { cursor, changes }) {
   const page = await store.records.pageAfter(userId, cursor, PAGE_LIMITS);
   return { ...page, records: [...without(winners, page.records), ...page.records], rejected };
 }
+
+/** Every page after a cursor, as one `{ records, cursor }`. */
+export async function readAllAfter(store, userId, cursor) {
+  const records = [];
+  let page = { cursor, hasMore: true };
+  while (page.hasMore) {
+    page = await store.records.pageAfter(userId, page.cursor, PAGE_LIMITS);
+    records.push(...page.records);
+  }
+  return { records, cursor: page.cursor };
+}

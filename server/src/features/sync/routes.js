@@ -13,5 +13,8 @@ const syncBody = z.object({
 
 export async function syncRoutes(app, services) {
   const options = { bodyLimit: SYNC_BODY_LIMIT, schema: { body: syncBody } };
-  app.post('/v1/sync', options, ({ user, body }) => exchangeChanges(services, user.id, body));
+  app.post('/v1/sync', options, async ({ user, syncEpoch, body }) => ({
+    ...(await exchangeChanges(services, user.id, body)),
+    epoch: syncEpoch,
+  }));
 }

@@ -4,7 +4,9 @@ CREATE TABLE users (
   email text NOT NULL UNIQUE,
   created_at timestamptz NOT NULL,
   -- Numbers this user's synced changes. The row's lock makes them commit in that order.
-  last_seq bigint NOT NULL DEFAULT 0
+  last_seq bigint NOT NULL DEFAULT 0,
+  -- Changed after a restore from backup. A phone that sees a new one sends all its records again.
+  sync_epoch uuid NOT NULL DEFAULT gen_random_uuid()
 );
 
 -- One row for each address that has asked for a code and not yet used it.

@@ -2,6 +2,8 @@ CREATE TABLE credit_ledger (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   id bigint GENERATED ALWAYS AS IDENTITY,
   delta integer NOT NULL CHECK (delta <> 0),
+  -- The sum of the user's deltas up to this one, so that reading it costs the same after years.
+  balance integer NOT NULL CHECK (balance >= 0),
   reason text NOT NULL CHECK (
     reason IN (
       'signupGift', 'purchase', 'grant', 'refund', 'coach', 'voiceWorkout', 'voiceMeal', 'photoScan'
