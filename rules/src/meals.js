@@ -1,4 +1,4 @@
-import { roundTo, sumOf } from './numbers.js';
+import { readDecimal, roundTo, sumOf } from './numbers.js';
 
 export const MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack'];
 export const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 };
@@ -40,4 +40,29 @@ export function estimateMayBeOff(items) {
   const macroKcal =
     proteinG * KCAL_PER_GRAM.protein + carbsG * KCAL_PER_GRAM.carbs + fatG * KCAL_PER_GRAM.fat;
   return Math.abs(macroKcal - kcal) > kcal * MACRO_TOLERANCE;
+}
+
+const LEADING_AMOUNT = /^\d+(?:[.,]\d{1,2})?(?= ?\p{L}| ×|$)/u;
+
+/** "2 large" doubles to "4 large", and "a handful" to "2 × a handful". */
+function scaleQuantity(quantity, factor) {
+  const [amount] = LEADING_AMOUNT.exec(quantity) ?? [];
+  const rest = quantity.slice(amount?.length);
+  // In "1 cup (240 ml)" a second number would be left behind.
+  const isScalable = amount && (rest.startsWith(' ×') || !/\d/.test(rest));
+  if (!isScalable) return quantity && `${factor} × ${quantity}`;
+  return `${roundTo(readDecimal(amount) * factor, 2)}${rest}`.replace(/^1 × /, '');
+}
+
+export function scaleItem(item, factor) {
+  const scaled = (value, decimals) => value && roundTo(value * factor, decimals);
+  return {
+    ...item,
+    quantity: scaleQuantity(item.quantity, factor),
+    grams: scaled(item.grams, 0),
+    kcal: scaled(item.kcal, 0),
+    proteinG: scaled(item.proteinG, 1),
+    carbsG: scaled(item.carbsG, 1),
+    fatG: scaled(item.fatG, 1),
+  };
 }
