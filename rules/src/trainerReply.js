@@ -1,16 +1,16 @@
+// What the trainer says after a log. The model supplies only `advice`, so every number that is
+// read back comes from the sets.
 import { spokenDuration, spokenSets } from './setText.js';
 
-/**
- * What the trainer says after a log. The model supplies only `advice`, so every number comes from
- * the sets. Without advice, this is the brief reply.
- */
-export function trainerReply(sets, advice = null) {
-  const sentences = [
-    spokenSets(sets),
-    sets.some((set) => set.isPR) && 'That is a new personal record!',
-    advice?.formTip,
-    advice && `Rest ${spokenDuration(advice.restSeconds)}.`,
-    advice?.motivation,
-  ];
-  return sentences.filter(Boolean).join(' ');
+export function readBack(sets) {
+  const record = sets.some((set) => set.isPR) ? ' That is a new personal record!' : '';
+  return spokenSets(sets) + record;
+}
+
+export function adviceText({ formTip, restSeconds, motivation }) {
+  return [formTip, `Rest ${spokenDuration(restSeconds)}.`, motivation].filter(Boolean).join(' ');
+}
+
+export function trainerReply(sets, advice) {
+  return `${readBack(sets)} ${adviceText(advice)}`;
 }

@@ -26,8 +26,8 @@ export function createSyncing({ values, queue, cache, syncState, loading, clock,
   }
 
   function wasRestoredFromBackup(answer) {
-    const { cursor, epoch } = syncState.position();
-    return answer.cursor < cursor || Boolean(epoch && epoch !== answer.epoch);
+    const { epoch } = syncState.position();
+    return epoch !== null && epoch !== answer.epoch;
   }
 
   /** The cache may now be the only copy of what was logged after the backup. */

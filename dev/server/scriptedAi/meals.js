@@ -45,7 +45,7 @@ function portionOf(said, food, wordsBefore) {
   const per100g = { name: capitalized(said), quantity: '', grams: 100, ...food.per100g };
   return {
     ...scaleItem(per100g, grams / 100),
-    quantity: unit ? amount.replace(/^\w+\b(?!\.)/, count) : String(count),
+    quantity: `${count} ${unit ? amount.match(/[a-z]+$/) : ''}`.trim(),
   };
 }
 

@@ -57,6 +57,10 @@ function twoNumbers(tokens, { exercise, hasWeight }) {
 
 const follows = (token, tags) => token.facts?.some((fact) => isOneOf(fact, tags));
 
+/** The 6 in "10, 8, 6 at 100" belongs with the reps before it. */
+const endsAList = (before) =>
+  before(1).tag === ',' && (before(2).tag === 'n' || follows(before(2), 'of'));
+
 const pairs = stageOf([
   ['n|weight x n x n', threeNumbers],
   ['n x n x weight', threeNumbers],
@@ -90,7 +94,8 @@ const pairs = stageOf([
     when(
       ([reps, load], { exercise, before }) =>
         (couldBeReps(reps) || (!exercise.needsWeight && load.tag === 'weight')) &&
-        !follows(before(1), 'weight'),
+        !follows(before(1), 'weight') &&
+        !endsAList(before),
       'repCount at',
     ),
   ],

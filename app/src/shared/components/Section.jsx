@@ -1,12 +1,12 @@
-import { Text, View } from 'react-native';
-import { layout, text } from '../theme/index.js';
+import { StyleSheet, Text, View } from 'react-native';
+import { layout, space, text } from '../theme/index.js';
 
 /** A label above its cards, with a short `detail` or an `action` at its right. */
 export function Section({ title, detail, action, children }) {
   return (
     <View style={layout.stack}>
-      <View style={layout.row}>
-        <Text role="heading" style={[text.label, layout.fill]}>
+      <View style={styles.heading}>
+        <Text role="heading" style={text.label}>
           {title}
         </Text>
         {Boolean(detail) && <Text style={text.detail}>{detail}</Text>}
@@ -16,3 +16,13 @@ export function Section({ title, detail, action, children }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+});

@@ -20,3 +20,5 @@ export const MACROS = [
   { kind: 'carbs', field: 'carbsG', label: 'Carbs' },
   { kind: 'fat', field: 'fatG', label: 'Fat' },
 ];
+
+export const UNIT_LABELS = { kg: 'kg', lb: 'lb' };

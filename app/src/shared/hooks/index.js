@@ -3,4 +3,5 @@ export { useDeviceValue } from './useDeviceValue.js';
 export { useIsOnline } from './useIsOnline.js';
 export { useKeptQuery } from './useKeptQuery.js';
 export { useLeaveGuard } from './useLeaveGuard.js';
+export { useMoment } from './useMoment.js';
 export { useSave } from './useSave.js';

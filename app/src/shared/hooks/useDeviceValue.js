@@ -22,8 +22,8 @@ export function useDeviceValue(name) {
   }, [error]);
 
   const setValue = useCallback(
-    (value) => {
-      queryClient.setQueryData(['deviceValue', name], value);
+    (valueOrUpdate) => {
+      const value = queryClient.setQueryData(['deviceValue', name], valueOrUpdate);
       return deviceValues.set(name, value).catch(showError);
     },
     [queryClient, deviceValues, name],

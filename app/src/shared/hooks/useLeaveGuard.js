@@ -2,7 +2,10 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { askToConfirm } from '../utils/dialogs.js';
 
-/** Asks before a screen with unsaved input closes. After a save, call the result, then leave. */
+/**
+ * Asks before a screen with unsaved input closes. Gives `leaveAfter(saving)`, which closes it
+ * without asking once that save has succeeded.
+ */
 export function useLeaveGuard(hasUnsavedInput) {
   const navigation = useNavigation();
   const isAllowed = useRef(false);
@@ -20,7 +23,9 @@ export function useLeaveGuard(hasUnsavedInput) {
     if (mayLeave) navigation.dispatch(data.action);
   });
 
-  return function allowLeaving() {
+  return async function leaveAfter(saving, leave = navigation.goBack) {
+    if (!(await saving)) return;
     isAllowed.current = true;
+    if (navigation.isFocused()) leave();
   };
 }

@@ -13,3 +13,7 @@ export function showError(error) {
 export function showUndo(message, onUndo) {
   Toast.show({ type: 'info', text1: message, visibilityTime: UNDO_MS, props: { onUndo } });
 }
+
+export function showTrainerReply(reply) {
+  Toast.show({ type: 'trainer', text1: reply, visibilityTime: 12_000 });
+}

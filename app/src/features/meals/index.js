@@ -1,0 +1,9 @@
+export { FrequentMeals } from './components/FrequentMeals.jsx';
+export { MealFields } from './components/MealFields.jsx';
+export { MealRow } from './components/MealRow.jsx';
+export { NutritionCard } from './components/NutritionCard.jsx';
+export { useSaveMeal } from './hooks/useSaveMeal.js';
+export { EditMealScreen } from './screens/EditMealScreen.jsx';
+export { FoodLogScreen } from './screens/FoodLogScreen.jsx';
+export { correctedItemsIn } from './utils/correctedItems.js';
+export { draftOfEstimate } from './utils/mealDrafts.js';

@@ -1,0 +1,1 @@
+export { useWidgetUpdates } from './hooks/useWidgetUpdates.js';
