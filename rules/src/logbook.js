@@ -6,6 +6,7 @@ import { createWorkoutIndex } from './logbook/workoutIndex.js';
 import { DEFAULT_PROFILE } from './profile.js';
 import { recordKey } from './recordSchemas.js';
 import { streaksOf } from './streaks.js';
+import { setsOf } from './workouts.js';
 
 export { dependentChanges } from './logbook/dependentChanges.js';
 
@@ -61,6 +62,14 @@ export function createLogbook(initialRecords = []) {
     }
   }
 
+  const workoutWithId = (id) => workouts.current().nested.get(id) ?? null;
+
+  function setWithId(id) {
+    const exercise = get('workoutExercise', get('setEntry', id)?.workoutExerciseId);
+    const workout = workoutWithId(exercise?.workoutId);
+    return (workout && setsOf(workout).find((set) => set.id === id)) ?? null;
+  }
+
   put(initialRecords);
 
   return {
@@ -90,7 +99,8 @@ export function createLogbook(initialRecords = []) {
     weighIns: () => allOf('bodyWeight'),
     mealsOn: (day) => indexes.meal.list(day),
 
-    workout: (id) => workouts.current().nested.get(id) ?? null,
+    workout: workoutWithId,
+    set: setWithId,
     workoutsOn: (day) => workouts.current().shown.list(day),
     activeWorkouts: () => workouts.current().status.list('active'),
     workoutsPendingHealthSync: () => workouts.current().health.list('pending'),

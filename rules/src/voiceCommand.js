@@ -1,4 +1,5 @@
 // What a lifter may say hands-free, sets aside. A command must be the whole utterance.
+import { exerciseKey } from './exercises.js';
 import { readSetPhrase } from './setPhrase.js';
 import { plainWords } from './silence.js';
 
@@ -38,6 +39,10 @@ const MORE_REST =
 const LONGEST_EXTRA_REST = 600;
 const CORRECTION = /^(no|nope|sorry|actually|i mean|i meant|make that|make it|correction) /;
 
+const commandWords = (text) => plainWords(text).replace(POLITE, '');
+
+export const isCorrection = (text) => CORRECTION.test(commandWords(text));
+
 function extraRestIn(words) {
   const match = MORE_REST.exec(words);
   if (!match) return null;
@@ -56,18 +61,16 @@ function correctionOf(set, text) {
   ];
   const phrase = `${set.exercise} ${numbers.filter(Boolean).join(' ')}, ${text}`;
   const sets = readSetPhrase(phrase, { unit: set.unit, lastSet: set });
-  if (sets?.length !== 1) return null;
-  const { rpe, warmup, ...corrected } = sets[0];
-  const changed = Object.entries(corrected).filter(
-    ([name, value]) => value !== (set[name] ?? null),
-  );
-  return { kind: 'correct', change: Object.fromEntries(changed) };
+  if (sets?.length !== 1 || exerciseKey(sets[0].exercise) !== exerciseKey(set.exercise))
+    return null;
+  const { exercise, rpe, warmup, ...change } = sets[0];
+  return { kind: 'correct', change };
 }
 
 /** `{ kind }`, with `seconds` for 'moreRest' and `change` for 'correct'. Null for anything else. */
 export function readVoiceCommand(text, { lastSet = null } = {}) {
-  const words = plainWords(text).replace(POLITE, '');
+  const words = commandWords(text);
   if (kindByPhrase.has(words)) return { kind: kindByPhrase.get(words) };
-  if (CORRECTION.test(words)) return lastSet && correctionOf(lastSet, text);
+  if (isCorrection(text)) return lastSet && correctionOf(lastSet, text);
   return extraRestIn(words);
 }

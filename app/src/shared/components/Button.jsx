@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, Text } from 'react-native';
+import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 import { colors, radius, space, text, tint, TOUCH_SIZE } from '../theme/index.js';
 import { Touchable } from './Touchable.jsx';
 
@@ -12,6 +12,7 @@ const LABEL_COLORS = {
 
 export function Button({
   label,
+  detail,
   icon: Icon,
   variant = 'primary',
   compact = false,
@@ -24,6 +25,7 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
+      accessibilityHint={detail}
       aria-busy={busy}
       disabled={disabled || busy}
       style={[styles.button, styles[variant], compact && styles.compact, style]}
@@ -31,7 +33,16 @@ export function Button({
     >
       {busy && <ActivityIndicator color={color} />}
       {Icon && !busy && <Icon color={color} size={compact ? 18 : 20} />}
-      <Text style={[compact ? text.strong : text.cardTitle, styles.label, { color }]}>{label}</Text>
+      <View style={styles.words}>
+        <Text style={[compact ? text.strong : text.cardTitle, styles.label, { color }]}>
+          {label}
+        </Text>
+        {Boolean(detail) && (
+          <Text style={[text.caption, styles.label, { color }]} numberOfLines={1}>
+            {detail}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -48,7 +59,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   compact: { minHeight: TOUCH_SIZE, borderRadius: radius.row },
-  label: { flexShrink: 1, textAlign: 'center' },
+  words: { flexShrink: 1 },
+  label: { textAlign: 'center' },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.input, borderColor: colors.border, borderWidth: 1 },
   tinted: tint(colors.accent),

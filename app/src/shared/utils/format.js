@@ -22,12 +22,6 @@ export function dayText(day, today) {
   return formatDay(day, isThisYear ? 'EEE d MMM' : 'd MMM yyyy');
 }
 
-/** "48 min" or "1 h 12 min". */
-export function durationText(milliseconds) {
-  const minutes = Math.max(0, Math.round(milliseconds / 60_000));
-  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
-}
-
 /** "+2.5" or "−1". */
 export function signedText(value) {
   return `${value < 0 ? '−' : '+'}${Math.abs(value)}`;

@@ -14,9 +14,9 @@ function showSpeechError(cause) {
 export function ConversationProvider({ children }) {
   const services = useServices();
   const [conversation] = useState(() => {
-    const { listen, say, hush } = createConversation(services);
+    const { say, hush, ...listening } = createConversation(services);
     return {
-      listen,
+      ...listening,
       say: (words) => say(words).catch(showSpeechError),
       hush: () => hush().catch(showSpeechError),
     };

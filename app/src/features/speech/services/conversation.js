@@ -1,5 +1,5 @@
 // The speaker and the microphone take turns, so the app never hears its own voice.
-export const LONGEST_LISTEN_MS = 60_000;
+const LONGEST_LISTEN_MS = 60_000;
 
 // Silence for this long after some words ends a hands-free utterance.
 const PAUSE_MS = 1200;
@@ -9,7 +9,8 @@ const NOTHING_HEARD = { transcripts: [], audio: null, ending: 'cancelled' };
 export function createConversation({ microphone, speaker }) {
   let lastTurn = Promise.resolve();
   let hushCount = 0;
-  let giveWayToSpeech = null;
+  // The hands-free listening that is open or waiting for its turn.
+  let handsFree = null;
 
   function takeTurn(task) {
     const result = lastTurn.then(task);
@@ -17,7 +18,7 @@ export function createConversation({ microphone, speaker }) {
     return result;
   }
 
-  function listen({ endsAtPause, onWords, ...options }) {
+  function listen({ onWords, ...options }) {
     let stop;
     let isStopped = false;
     let pauseTimer = null;
@@ -33,11 +34,13 @@ export function createConversation({ microphone, speaker }) {
     function hearWords(words) {
       onWords(words);
       clearTimeout(pauseTimer);
-      if (endsAtPause) pauseTimer = setTimeout(finish, PAUSE_MS);
+      if (options.isHandsFree) pauseTimer = setTimeout(finish, PAUSE_MS);
     }
 
-    // Someone who has begun to speak is heard out first.
-    if (endsAtPause) giveWayToSpeech = () => pauseTimer === null && cancel();
+    // A mic that is held takes over from hands-free, which then waits for its next turn.
+    handsFree?.cancel();
+    const own = { cancel, hasWords: () => pauseTimer !== null, isOpen: () => !isStopped };
+    handsFree = options.isHandsFree ? own : null;
 
     const heard = takeTurn(async () => {
       if (isStopped) return NOTHING_HEARD;
@@ -56,9 +59,12 @@ export function createConversation({ microphone, speaker }) {
     /** Gives `{ heard, finish, cancel }`. `heard` is the promise of what the microphone gives. */
     listen,
 
+    isHandsFree: () => handsFree?.isOpen() ?? false,
+
     say(words) {
       const hushCountThen = hushCount;
-      giveWayToSpeech?.();
+      // Someone who has begun to speak is heard out first.
+      if (!handsFree?.hasWords()) handsFree?.cancel();
       return takeTurn(() => hushCount === hushCountThen && speaker.say(words));
     },
 

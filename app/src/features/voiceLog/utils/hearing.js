@@ -1,0 +1,22 @@
+import { readSetPhrase } from '@platespeak/rules/setPhrase';
+
+const GYM_HINTS = ['reps', 'sets', 'kilos', 'RPE', 'RDL', 'OHP', 'deadlift', 'squat', 'bench'];
+
+// iOS takes no more than this.
+const MOST_HINTS = 100;
+
+/** Words for the recognizer to expect: the user's own exercises, those planned for now first. */
+export function hintsFrom(logbook) {
+  const planned = logbook.activeWorkouts().flatMap((workout) => workout.exercises);
+  const names = [...planned, ...logbook.lifts()].map(({ name }) => name);
+  return [...new Set([...GYM_HINTS, ...names])].slice(0, MOST_HINTS);
+}
+
+/** The recognizer's best guess comes first. A later one is used only if that cannot be read. */
+export function firstReadable(transcripts, context) {
+  for (const transcript of transcripts) {
+    const sets = readSetPhrase(transcript, context);
+    if (sets) return { transcript, sets };
+  }
+  return null;
+}
