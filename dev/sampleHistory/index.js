@@ -3,7 +3,7 @@ import { addDays, timestampAt } from '@platespeak/rules/days';
 import { defaultTargets, singleGoal } from '@platespeak/rules/goals';
 import { roundTo } from '@platespeak/rules/numbers';
 import { DEFAULT_PROFILE } from '@platespeak/rules/profile';
-import { daysUpTo } from '@platespeak/rules/progress';
+import { daysUpTo, weighInOn } from '@platespeak/rules/progress';
 import { recordSchema } from '@platespeak/rules/recordSchemas';
 import { mealRecords } from './eating.js';
 import { ROUTINES, SETS_PER_LIFT, workoutRecords } from './training.js';
@@ -49,14 +49,7 @@ export function sampleHistory({ today, days, timeZone = 'UTC', seed = 1 }) {
     const progress = index / days;
     const routine = ROUTINES[new Date(localDay).getUTCDay()];
     const value = roundTo(86 - 4.5 * progress + random.share() - 0.5, 1);
-    const weighIn = {
-      type: 'bodyWeight',
-      id: localDay,
-      updatedAt: at('07:00'),
-      localDay,
-      value,
-      unit: 'kg',
-    };
+    const weighIn = { ...weighInOn(localDay, value, 'kg'), updatedAt: at('07:00') };
     const trains = routine && random.share() > 0.04;
     return [
       ...(trains

@@ -45,6 +45,11 @@ export function recentNutrition(logbook, { today, dayCount }) {
   return { days, loggedDays: logged.length, average };
 }
 
+/** A day has one weigh-in, so the day serves as its id. */
+export function weighInOn(localDay, value, unit) {
+  return { type: 'bodyWeight', id: localDay, localDay, value, unit };
+}
+
 /** Each weigh-in as `{ day, value, trend }`. The trend is the mean of the week that ends with it. */
 export function weightTrend(weighIns, unit) {
   const points = weighIns.map((each) => ({

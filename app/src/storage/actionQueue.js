@@ -86,6 +86,7 @@ export function createActionQueue(values) {
     },
 
     newest: (key) => versionsByKey.get(key)?.reduce(newerOf),
+    unsentRecords: () => [...versionsByKey.values()].map((versions) => versions.reduce(newerOf)),
     unsentCount: () => versionsByKey.size,
     damagedCount: () => damagedIds.length,
 

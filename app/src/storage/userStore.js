@@ -62,6 +62,7 @@ export function createUserStore({ storage, userId, clock, exchange }) {
     ...createSaving({ ...parts, loading }),
     sync: createSyncing({ ...parts, loading, exchange }),
 
+    unsentRecords: queue.unsentRecords,
     getState: () => state,
     subscribe(listener) {
       listeners.add(listener);
@@ -78,6 +79,14 @@ export function createUserStore({ storage, userId, clock, exchange }) {
     deviceValues: {
       get: (name) => values.read(`device/${name}`),
       set: (name, value) => values.write(`device/${name}`, value),
+    },
+
+    /** Gives the function that closes it again. Two stores of one user must never both write. */
+    open() {
+      values.open();
+      return () => {
+        values.close();
+      };
     },
 
     // Both let the saves already asked for finish first.

@@ -79,6 +79,10 @@ export function createUserValues(storage, userId) {
     isClosed: () => isClosed,
     close,
 
+    open() {
+      isClosed = false;
+    },
+
     async wipe() {
       await close();
       const keys = (await names()).map(keyOf);

@@ -24,8 +24,8 @@ export function useHandsFree() {
   const [isOn, setIsOn] = useState(false);
   const [words, setWords] = useState('');
 
-  const perform = useEffectEvent((action) => {
-    if (action.kind !== 'stop') return actions[action.kind](action);
+  const perform = useEffectEvent((action, send) => {
+    if (action.kind !== 'stop') return actions[action.kind](action, send);
     setIsOn(false);
     if (action.words) conversation.say(action.words);
     return null;
@@ -41,7 +41,7 @@ export function useHandsFree() {
         nextSet: nextPlannedSet(logbook.activeWorkouts()[0]),
         doubtAbout: (sets) => doubtAbout(sets, logbook),
       }),
-      perform: (action) => perform(action),
+      perform: (action, send) => perform(action, send),
       now: clock.now,
     });
     run.ended.catch((error) => {

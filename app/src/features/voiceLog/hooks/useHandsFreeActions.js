@@ -13,7 +13,7 @@ function eventAfter({ answer, error }) {
   return error ? { kind: 'aiFailed' } : null;
 }
 
-/** What each of the machine's actions does. One may resolve to an event for the machine. */
+/** What each of the machine's actions does. `send` gives the machine an event. */
 export function useHandsFreeActions() {
   const { store } = useAccount();
   const { say } = useConversation();
@@ -44,11 +44,16 @@ export function useHandsFreeActions() {
       say(words);
     },
 
-    async log({ transcript, sets }) {
+    async log({ transcript, sets }, send) {
       // Asked first, so that the server reads the words in the context that they were said in.
       const asking = trainer.ask({ transcript });
       const saved = keep(await logging.log(sets, 'voice'));
-      return saved && eventAfter(await trainer.reply(saved.sets, asking));
+      if (!saved) return;
+      // Listening goes on while the trainer thinks, so a correction is not missed.
+      trainer
+        .reply(saved.sets, asking)
+        .then(eventAfter)
+        .then((event) => event && send(event));
     },
 
     async tick({ set }) {

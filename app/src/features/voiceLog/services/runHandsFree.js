@@ -23,8 +23,7 @@ export function runHandsFree({ listen, situation, perform, now }) {
     state = response.state;
     for (const action of response.actions) {
       if (action.kind === 'stop') stop();
-      const outcome = await perform(action);
-      if (outcome) await send(outcome);
+      await perform(action, send);
     }
   }
 

@@ -1,0 +1,1 @@
+export { CoachChatScreen } from './screens/CoachChatScreen.jsx';

@@ -1,0 +1,2 @@
+export { ExportSheet } from './screens/ExportSheet.jsx';
+export { SettingsScreen } from './screens/SettingsScreen.jsx';
