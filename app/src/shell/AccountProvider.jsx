@@ -4,7 +4,7 @@ import { AccountContext, TodayProvider, useServices } from '#src/shared/state/in
 import { showError, showMessage } from '#src/shared/utils/toasts.js';
 import { createUserStore } from '#src/storage/userStore.js';
 
-function openAccount({ backend, storage, clock }, session, onEnded) {
+function openAccount({ backend, storage, files, clock }, session, onEnded) {
   const end = () => onEnded(session);
   // When the token is refused the user's data stays on the phone, so nothing unsent is lost.
   const api = backend.signedIn(session.token, () => end().catch(showError));
@@ -18,6 +18,7 @@ function openAccount({ backend, storage, clock }, session, onEnded) {
     async signOut() {
       const { unsentCount, rejected } = store.getState();
       await (unsentCount + rejected.length === 0 ? store.wipe() : store.close());
+      await files.clearShared();
       await end();
       await api
         .signOut()
@@ -27,6 +28,7 @@ function openAccount({ backend, storage, clock }, session, onEnded) {
     async deleteAccount() {
       await api.deleteAccount();
       await store.wipe();
+      await files.clearShared();
       await end();
     },
   };

@@ -1,34 +1,27 @@
-import { roundTo } from '@platespeak/rules/numbers';
-import { estimatedOneRepMax } from '@platespeak/rules/personalRecords';
-import { setText } from '@platespeak/rules/setText';
 import { useNavigation } from '@react-navigation/native';
-import { Text, View } from 'react-native';
-import { Figure, ListRow } from '#src/shared/components/index.js';
-import { colors, text } from '#src/shared/theme/index.js';
+import { StyleSheet, Text } from 'react-native';
+import { ListRow } from '#src/shared/components/index.js';
+import { colors } from '#src/shared/theme/index.js';
 import { dayText } from '#src/shared/utils/format.js';
+import { bestsOf } from '../utils/liftBests.js';
 
 export function LiftRow({ lift, today, unit }) {
   const navigation = useNavigation();
-  const { name, heaviest, best, bestE1rm } = lift;
-  const shown = heaviest.weight ? heaviest : best;
-
-  const estimate = bestE1rm && (
-    <View style={styles.estimate}>
-      <Figure
-        value={roundTo(estimatedOneRepMax(bestE1rm.set, unit), 1)}
-        unit={unit}
-        color={colors.record}
-      />
-      <Text style={text.caption}>est. 1RM</Text>
-    </View>
-  );
-
+  const lines = bestsOf(lift, unit).map(({ label, value, day }, index) => (
+    <Text key={label}>
+      {index > 0 && '\n'}
+      {label} <Text style={styles.value}>{value}</Text> · {dayText(day, today)}
+    </Text>
+  ));
   return (
     <ListRow
-      title={name}
-      detail={`${setText(shown, unit)} · ${dayText(shown.localDay, today)}`}
-      trailing={estimate ?? undefined}
-      onPress={() => navigation.navigate('Lift', { name })}
+      title={lift.name}
+      detail={lines}
+      onPress={() => navigation.navigate('Lift', { name: lift.name })}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  value: { color: colors.record, fontWeight: '700' },
+});

@@ -1,6 +1,5 @@
 import { roundTo } from '@platespeak/rules/numbers';
-import { estimatedOneRepMax } from '@platespeak/rules/personalRecords';
-import { runsText, setText, weightText } from '@platespeak/rules/setText';
+import { runsText } from '@platespeak/rules/setText';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet, Text, View } from 'react-native';
@@ -19,21 +18,21 @@ import { colors, layout, space, text } from '#src/shared/theme/index.js';
 import { dayText } from '#src/shared/utils/format.js';
 import { ChartCard } from '../components/ChartCard.jsx';
 import { Line } from '../components/charts.jsx';
+import { bestsOf } from '../utils/liftBests.js';
 import { liftTrend } from '../utils/liftTrend.js';
 
-function Best({ label, value, set }) {
+function Best({ label, value, day }) {
   const today = useToday();
   return (
     <Card accessible style={styles.best}>
       <Text style={text.label}>{label}</Text>
       <Figure size={20} value={value} color={colors.record} />
-      <Text style={text.caption}>{dayText(set.localDay, today)}</Text>
+      <Text style={text.caption}>{dayText(day, today)}</Text>
     </Card>
   );
 }
 
 function Overview({ lift, weightUnit }) {
-  const { bestE1rm, heaviest, best } = lift;
   const { title, unit, points } = liftTrend(lift, weightUnit);
   const [first, last] = [points[0], points.at(-1)].map((point) => roundTo(point?.value, 1));
   const takeaway =
@@ -44,22 +43,9 @@ function Overview({ lift, weightUnit }) {
   return (
     <View style={styles.overview}>
       <View style={layout.columns}>
-        {bestE1rm && (
-          <Best
-            label="Best est. 1RM"
-            value={weightText(roundTo(estimatedOneRepMax(bestE1rm.set, weightUnit), 1), weightUnit)}
-            set={bestE1rm.set}
-          />
-        )}
-        {bestE1rm ? (
-          <Best
-            label="Heaviest"
-            value={weightText(heaviest.weight, heaviest.unit, weightUnit)}
-            set={heaviest}
-          />
-        ) : (
-          <Best label="Best set" value={setText(best, weightUnit)} set={best} />
-        )}
+        {bestsOf(lift, weightUnit).map((best) => (
+          <Best key={best.label} {...best} />
+        ))}
       </View>
       <ChartCard
         title={title}

@@ -9,20 +9,21 @@ export function useBoardScan(onScanned) {
   const { weightUnit } = useProfile();
   const canPayFor = useCreditCheck();
   const readBoard = usePaidCall('photoScan', api.readBoard);
-  const [isCameraDenied, setIsCameraDenied] = useState(false);
+  // `take` is there once the viewfinder is ready.
+  const [camera, setCamera] = useState({ state: 'closed', take: null });
   const [scan, setScan] = useState({ photo: null, error: null });
 
   async function read(photo) {
     setScan({ photo, error: null });
+    if (camera.state === 'open') setCamera({ state: 'closed' });
     const { answer, error } = await readBoard({ photo }, { unit: weightUnit });
     if (error) setScan({ photo, error });
     else onScanned({ name: answer.name, exercises: answer.exercises });
   }
 
-  async function takePhoto() {
-    const isAllowed = await photos.requestCamera();
-    setIsCameraDenied(!isAllowed);
-    return isAllowed ? photos.take() : null;
+  async function openCamera() {
+    if (canPayFor('photoScan'))
+      setCamera({ state: (await photos.requestCamera()) ? 'open' : 'denied' });
   }
 
   const scanWith = (getPhoto) => async () => {
@@ -32,9 +33,11 @@ export function useBoardScan(onScanned) {
 
   return {
     ...scan,
-    isCameraDenied,
+    camera,
     isReading: scan.photo !== null && scan.error === null,
-    fromCamera: scanWith(takePhoto),
+    openCamera: () => openCamera().catch(showError),
+    setShutter: (take) => setCamera({ state: 'open', take }),
+    fromCamera: scanWith(camera.take),
     fromGallery: scanWith(photos.pick),
     retry: () => read(scan.photo),
   };
