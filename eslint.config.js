@@ -16,7 +16,8 @@ const FEATURE_ROWS = [
     'widget',
   ],
   ['workouts', 'meals'],
-  ['profile', 'credits', 'speech', 'health'],
+  ['profile'],
+  ['credits', 'speech', 'health'],
 ];
 
 const src = (path) => `./app/src/${path}`;
@@ -105,6 +106,8 @@ export default [
       'app/plugins/**',
     ],
     languageOptions: { globals: globals.node },
+    // These two are about what Metro can inline.
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
   {
     files: ['test/{app,acceptance,device,support}/**'],

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { createFakeBilling } from './fakeBilling.js';
 import { createFakeMicrophone } from './fakeMicrophone.js';
 import { createSignal } from './signal.js';

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useContext, useRef } from 'react';
+import { createContext, useContext, useRef, useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, radius, space, text } from '../theme/index.js';
@@ -37,11 +37,16 @@ function Handle() {
 }
 
 function Footer(props) {
-  const { footer } = useContext(SheetContext);
+  const { footer, setFooterHeight } = useContext(SheetContext);
   const insets = useSafeAreaInsets();
   return (
     <BottomSheetFooter {...props}>
-      <View style={[styles.footer, { paddingBottom: insets.bottom + space.sm }]}>{footer}</View>
+      <View
+        style={[styles.footer, { paddingBottom: insets.bottom + space.sm }]}
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      >
+        {footer}
+      </View>
     </BottomSheetFooter>
   );
 }
@@ -51,6 +56,7 @@ export function Sheet({ title, footer, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const sheet = useRef(null);
+  const [footerHeight, setFooterHeight] = useState(0);
   const close = () => navigation.goBack();
 
   function closeAfterDrag() {
@@ -60,7 +66,7 @@ export function Sheet({ title, footer, children }) {
   }
 
   return (
-    <SheetContext value={{ title, footer, close }}>
+    <SheetContext value={{ title, footer, close, setFooterHeight }}>
       <Pressable aria-hidden style={styles.backdrop} onPress={close} />
       <BottomSheet
         ref={sheet}
@@ -73,8 +79,8 @@ export function Sheet({ title, footer, children }) {
         footerComponent={Footer}
         onClose={closeAfterDrag}
       >
-        <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
-          <View style={styles.body}>{children}</View>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={[styles.body, { paddingBottom: footerHeight + space.sm }]}>{children}</View>
         </BottomSheetScrollView>
       </BottomSheet>
     </SheetContext>
@@ -97,7 +103,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.border,
   },
-  body: { gap: space.md, paddingHorizontal: space.md, paddingVertical: space.sm },
+  body: { gap: space.md, paddingHorizontal: space.md, paddingTop: space.sm },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.md,
