@@ -13,8 +13,8 @@ const LONGEST_TAP_MS = 350;
 const DRIFT = 200;
 
 /**
- * Hold to talk, release to finish. A tap, which is all that a screen reader can give, starts
- * listening until the next tap, or calls `onTap` if there is one. `mayStart` can refuse.
+ * Hold to talk, release to finish. A tap starts listening until the next tap, or calls
+ * `onTap` if there is one. `mayStart` can refuse.
  */
 export function MicButton({
   dictation,
@@ -26,6 +26,7 @@ export function MicButton({
 }) {
   const { clock } = useServices();
   const press = useRef(null);
+  const wasTouched = useRef(false);
   const isStill = useReducedMotion();
   const { isListening, level } = dictation;
   const pulse = useAnimatedStyle(() => ({
@@ -35,6 +36,7 @@ export function MicButton({
   function pressIn() {
     const starts = !isListening && mayStart();
     press.current = { at: clock.now(), starts };
+    wasTouched.current = true;
     if (starts) dictation.start();
   }
 
@@ -48,8 +50,10 @@ export function MicButton({
     }
   }
 
+  // A screen reader or a keyboard presses with no touch before it.
   function activate() {
-    if (isListening) dictation.finish();
+    if (wasTouched.current) wasTouched.current = false;
+    else if (isListening) dictation.finish();
     else if (mayStart()) (onTap ?? dictation.start)();
   }
 
@@ -59,11 +63,10 @@ export function MicButton({
       role="button"
       aria-label={label}
       aria-busy={isListening}
-      accessibilityActions={[{ name: 'activate' }]}
       disabled={disabled}
       pressRetentionOffset={DRIFT}
       style={{ width: size, height: size }}
-      onAccessibilityAction={activate}
+      onPress={activate}
       onPressIn={pressIn}
       onPressOut={pressOut}
     >
