@@ -101,12 +101,15 @@ function liftProgress(goal, logbook, unit) {
   return { start, current: inUnit(lift.heaviest) };
 }
 
-/** `{ current, target, share }`. `current` is null until there is something to go by. */
+/**
+ * `{ current, target, share }`. `current` is null until there is something to go by. A daily goal's
+ * share can pass 1, since eating more than a target is not the same as meeting it.
+ */
 export function goalProgress(goal, logbook, { today, unit }) {
   if (DAILY_GOAL_KINDS.includes(goal.kind)) {
     const { average } = recentNutrition(logbook, { today, dayCount: TREND_DAYS });
     const current = average?.[NUTRIENT_OF[goal.kind]] ?? null;
-    return { current, target: goal.target, share: shareOfTheWay(0, current ?? 0, goal.target) };
+    return { current, target: goal.target, share: goal.target && (current ?? 0) / goal.target };
   }
   const target = convertWeight(goal.target, goal.unit, unit);
   const way = (goal.kind === 'bodyWeight' ? bodyWeightProgress : liftProgress)(goal, logbook, unit);

@@ -53,11 +53,11 @@ export function createLiftIndex() {
 
   function add(workout) {
     const { id, localDay, startedAt } = workout;
-    for (const [key, sets] of completedSetsByLift(workout)) {
+    for (const [place, [key, sets]] of [...completedSetsByLift(workout)].entries()) {
       const entries = histories.get(key) ?? [];
       const position = positionIn(entries, workout, inTimeOrder);
       const session = { workoutId: id, localDay, sets };
-      entries.splice(position, 0, { id, localDay, startedAt, session, bests: null });
+      entries.splice(position, 0, { id, localDay, startedAt, place, session, bests: null });
       histories.set(key, entries);
       noteChange(key, position);
     }
@@ -91,8 +91,8 @@ export function createLiftIndex() {
   }
 
   function latestFirst(firstKey, secondKey) {
-    const order = inTimeOrder(histories.get(secondKey).at(-1), histories.get(firstKey).at(-1));
-    return order || (firstKey < secondKey ? -1 : 1);
+    const [first, second] = [firstKey, secondKey].map((key) => histories.get(key).at(-1));
+    return inTimeOrder(second, first) || first.place - second.place;
   }
 
   return {

@@ -22,12 +22,12 @@ import { ScaleButtons } from './ScaleButtons.jsx';
 
 function describe(item) {
   const saysGrams = /\d ?(g|grams?)\b/.test(item.quantity);
-  const amount = [item.quantity, item.grams && !saysGrams && `${wholeText(item.grams)} g`];
+  const grams = item.grams && !saysGrams ? ` (${wholeText(item.grams)} g)` : '';
   return {
     title: item.name,
     detail: Number.isFinite(item.kcal) && (
       <>
-        {[...amount.filter(Boolean), `${wholeText(item.kcal)} kcal`].join(' · ')} ·{' '}
+        {[item.quantity + grams, `${wholeText(item.kcal)} kcal`].filter(Boolean).join(' · ')} ·{' '}
         <MacroLine totals={item} />
       </>
     ),

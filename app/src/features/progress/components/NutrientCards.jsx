@@ -32,7 +32,7 @@ export function NutrientCards({ logbook, today }) {
         title={title}
         takeaway={takeaway}
         change={
-          goal > 0 && { amount: Math.round((average[field] / goal - 1) * 100), unit: '% on goal' }
+          goal > 0 && { amount: Math.round((average[field] / goal - 1) * 100), unit: '% vs goal' }
         }
         summary={`${takeaway}, over ${plural(loggedDays, 'logged day')}.`}
         chart={

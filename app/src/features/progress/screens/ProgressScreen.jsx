@@ -28,7 +28,7 @@ function Streaks({ logbook, today }) {
     <View style={layout.columns}>
       <FigureTile label="Day streak" value={current} color={colors.accent} />
       <FigureTile label="Longest" value={longest} />
-      <FigureTile label="Weeks in a row" value={currentWeeks} />
+      <FigureTile label="Week streak" value={currentWeeks} />
     </View>
   );
 }

@@ -9,7 +9,7 @@ export function WordsInput({ log, dictation, onSend }) {
   if (dictation.isListening) return <LiveTranscript words={dictation.words} />;
   return (
     <TextField
-      label={log.isMicDenied ? 'Type it' : 'Say it or type it'}
+      label={log.isMicDenied ? 'Type it' : 'Hold the mic, or type'}
       placeholder={EXAMPLES[log.mode]}
       multiline
       returnKeyType="send"

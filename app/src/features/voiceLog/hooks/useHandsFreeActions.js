@@ -18,7 +18,7 @@ export function useHandsFreeActions() {
   const { store } = useAccount();
   const { say } = useConversation();
   const trainer = useTrainer({ isHandsFree: true });
-  const logging = useLogSets();
+  const logging = useLogSets({ isReadBack: true });
   const finish = useFinishWorkout();
   const rest = useRest();
   const undoable = useRef([]);

@@ -35,7 +35,7 @@ export function useVoiceLog({ mode: openedFor, day }) {
   const { logbook } = store.getState();
   const moment = useMoment();
   const trainer = useTrainer();
-  const { logOnceSure } = useLogSets();
+  const { logOnceSure } = useLogSets({ isReadBack: true });
   const { saveDraft } = useSaveMeal();
   const estimateMeal = usePaidCall('voiceMeal', api.estimateMeal);
 

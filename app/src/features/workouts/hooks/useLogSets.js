@@ -1,18 +1,32 @@
+import { readBack } from '@platespeak/rules/trainerReply';
+import { useConversation } from '#src/features/speech/index.js';
 import { useMoment, useSave } from '#src/shared/hooks/index.js';
 import { useAccount, useServices } from '#src/shared/state/index.js';
 import { askToConfirm } from '#src/shared/utils/dialogs.js';
+import { showTrainerReply } from '#src/shared/utils/toasts.js';
 import { doubtAbout } from '../utils/liftContext.js';
 import { recordsForSets } from '../utils/setRecords.js';
 import { useRest } from './useRest.js';
 
-/** Each verb resolves to `{ sets, undo }`, or to null. The sets are as saved, with `isPR`. */
-export function useLogSets() {
+/**
+ * Each verb resolves to `{ sets, undo }`, or to null. The sets are as saved, with `isPR`.
+ * A record is announced here, unless the caller reads every set back anyway.
+ */
+export function useLogSets({ isReadBack = false } = {}) {
+  const conversation = useConversation();
   const { store } = useAccount();
   const { haptics } = useServices();
   const { save } = useSave();
   const moment = useMoment();
   const rest = useRest();
   const { logbook } = store.getState();
+
+  function celebrate(records) {
+    haptics.personalRecord();
+    if (isReadBack) return;
+    showTrainerReply(readBack(records));
+    if (logbook.profile().spokenReplies !== 'off') conversation.say(readBack(records));
+  }
 
   function takeBack(saved, earlierVersions) {
     const savedIds = saved.map(({ id }) => id);
@@ -34,7 +48,9 @@ export function useLogSets() {
     });
     if (!saved) return null;
     const sets = saved.filter(({ type }) => type === 'setEntry').map(({ id }) => logbook.set(id));
-    haptics[sets.some((set) => set.isPR) ? 'personalRecord' : 'saved']();
+    const records = sets.filter((set) => set.isPR);
+    if (records.length > 0) celebrate(records);
+    else haptics.saved();
     return { sets, undo: () => takeBack(saved, earlierVersions) };
   }
 
