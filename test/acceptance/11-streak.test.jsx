@@ -1,9 +1,8 @@
 import { localDayOf, toTimestamp } from '@platespeak/rules/days';
 import { daysUpTo } from '@platespeak/rules/progress';
 import { clock } from '../../app/src/device/clock.js';
-import { widget } from '../../app/src/device/widget';
 import { eventually } from '../support/app/gestures.js';
-import { widgetWordsAt } from '../support/app/nativeWidgets.js';
+import { widget, widgetWordsAt } from '../support/app/nativeWidgets.js';
 import { openApp } from '../support/app/phone.jsx';
 import { workoutOn } from '../support/records.js';
 

@@ -23,6 +23,9 @@ jest.mock('react-native-android-widget/src/AndroidWidget', () => ({
 
 const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
 
+// Loaded last, since the adapter registers itself as it loads.
+export const { widget } = jest.requireActual('../../../app/src/device/widget');
+
 const IOS_MODIFIERS = [
   'background',
   'containerBackground',

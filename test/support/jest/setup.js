@@ -1,7 +1,19 @@
+import { beforeEach } from 'node:test';
 import { configure } from '@testing-library/react-native';
 
 // Screens wait for a real server and database, on a machine that may be busy.
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: Number(process.env.WAIT_MS ?? 20_000) });
+
+// Answers from the real server arrive whenever they do, which no `act` could wrap.
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// A sheet looks for its scroll view's native handle, and there is none under Jest.
+const { warn } = console;
+console.warn = (message, ...details) => {
+  if (!String(message).includes('scrollable node handle')) warn(message, ...details);
+};
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
