@@ -24,6 +24,7 @@ function project(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/{app,acceptance,device}/**/*.test.{js,jsx}'],
+    testPathIgnorePatterns: [`\\.(?!${platform})(ios|android)\\.test\\.js$`],
     testEnvironment: '<rootDir>/test/support/jest/environment.cjs',
     resolver: '<rootDir>/test/support/jest/resolver.cjs',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],

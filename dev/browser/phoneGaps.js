@@ -10,3 +10,13 @@ document.head.insertAdjacentHTML(
   'beforeend',
   '<style>input, textarea { outline: none; field-sizing: content } * { scrollbar-width: none }</style>',
 );
+
+// On a phone a swipe is never also a tap.
+let pressedAtX = 0;
+document.addEventListener('pointerdown', (event) => (pressedAtX = event.clientX), true);
+document.addEventListener(
+  'click',
+  (event) =>
+    event.detail > 0 && Math.abs(event.clientX - pressedAtX) > 20 && event.stopPropagation(),
+  true,
+);

@@ -11,7 +11,7 @@ import { openApp } from '../support/app/phone.jsx';
 
 test('offline, a set is saved by hand with voice disabled, and syncs on reconnect', async () => {
   const phone = await openApp();
-  await phone.setOnline(false);
+  phone.setOnline(false);
   await startEmptyWorkout();
 
   await press('Add exercise');
@@ -28,6 +28,6 @@ test('offline, a set is saved by hand with voice disabled, and syncs on reconnec
   expect(await control('Log by voice')).toBeDisabled();
   expect(await phone.synced('setEntry')).toHaveLength(0);
 
-  await phone.setOnline(true);
+  phone.setOnline(true);
   await eventually(() => phone.synced('setEntry'), [{ reps: 5, weight: 100 }]);
 });

@@ -59,7 +59,7 @@ test('the conversation can be read offline after a restart', async () => {
   const phone = await openCoach();
   await ask('What next?');
   await see('2.5 kg');
-  await phone.setOnline(false);
+  phone.setOnline(false);
   phone.restart();
   await openTab('AI Coach');
   await see('2.5 kg');

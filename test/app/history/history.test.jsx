@@ -24,7 +24,7 @@ test('a day on the calendar shows its workouts and meals', async () => {
 
 test('the list reaches back years, offline', async () => {
   const phone = await openHistory(workoutOn('2019-05-06', 'bench 80 for 5'));
-  await phone.setOnline(false);
+  phone.setOnline(false);
   phone.restart();
   await openTab('History');
   await press('Show list');

@@ -12,7 +12,7 @@ async function openFoodLog(records) {
 
 async function openMeal(meal) {
   const phone = await openFoodLog([meal]);
-  await press(new RegExp(`^${meal.name} 08:00`));
+  await press(meal.name);
   return phone;
 }
 
@@ -29,14 +29,14 @@ test('meals are grouped by type, each group with its total', async () => {
 
 test('calories alone can be logged by hand, offline, into an earlier day', async () => {
   const phone = await openFoodLog();
-  await phone.setOnline(false);
+  phone.setOnline(false);
   await press('Previous day');
   await press('Add by hand');
   await type('Calories (kcal)', '650');
   await press('Save');
   await see(/^650 kcal · /);
 
-  await phone.setOnline(true);
+  phone.setOnline(true);
   await eventually(
     () => phone.synced('meal'),
     [{ localDay: daysAgo(1), totalKcal: 650, estimated: false }],
@@ -110,7 +110,7 @@ test('a usual meal is logged again in one touch, for free', async () => {
 
 test('the usual meals are in the Voice Log sheet, offline too', async () => {
   const phone = await openApp({ records: [mealOn(daysAgo(1), 'Porridge', 400)] });
-  await phone.setOnline(false);
+  phone.setOnline(false);
   await press('Log by voice');
   await press('Log Porridge again');
   expect(await screen.findByLabelText(/^400 of/)).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { weighInOn } from '@platespeak/rules/progress';
 import { screen } from '@testing-library/react-native';
 import {
   eventually,
+  letChartsSettle,
   openTab,
   press,
   see,
@@ -12,6 +13,8 @@ import {
 } from '../../support/app/gestures.js';
 import { openApp } from '../../support/app/phone.jsx';
 import { daysAgo, mealOn, record, TODAY, workoutOn } from '../../support/records.js';
+
+afterAll(letChartsSettle);
 
 async function openProgress(records, options) {
   const phone = await openApp({ records, ...options });

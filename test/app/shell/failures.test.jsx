@@ -12,7 +12,7 @@ import { daysAgo, mealOn, TODAY } from '../../support/records.js';
 
 test('storage that cannot be read at launch gives an error with a retry, and loses nothing', async () => {
   const phone = await openApp({ records: [mealOn(TODAY, 'Porridge', 400)] });
-  await phone.setOnline(false);
+  phone.setOnline(false);
   const reading = jest
     .spyOn(phone.services.storage, 'multiGet')
     .mockRejectedValue(new Error('I/O'));

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   control,
   eventually,
@@ -63,9 +63,8 @@ test('a whole workout is logged with no touches', async () => {
 
 test('chatter never leaves the phone', async () => {
   const phone = await startHandsFree();
-  await act(async () =>
-    phone.services.microphone.open.get().hear('are you using this bench', { ending: 'finished' }),
-  );
+  phone.services.microphone.open.get().hear('are you using this bench', { ending: 'finished' });
+  await see(/are you using this bench/);
   await exchange(phone, "what's next", 'Next:');
   expect(server.aiClient.calls).toHaveLength(0);
 });
@@ -92,7 +91,7 @@ test('it says when the credits have run out, and stops', async () => {
 
 test('it says when the connection drops', async () => {
   const phone = await startHandsFree();
-  await phone.setOnline(false);
+  phone.setOnline(false);
   await eventually(phone.spoken, expect.stringContaining('The connection dropped'));
 });
 

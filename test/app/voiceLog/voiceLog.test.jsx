@@ -101,7 +101,7 @@ test('a double tap on Save saves once', async () => {
 
 test('offline, the sheet says that it needs a connection', async () => {
   const phone = await openApp();
-  await phone.setOnline(false);
+  phone.setOnline(false);
   await press('Log by voice');
   await see('Needs connection');
   expect(await control('Hold to talk')).toBeDisabled();

@@ -46,7 +46,7 @@ test('one credit is too few, so the Store opens', async () => {
 
 test('offline, a scan needs a connection', async () => {
   const phone = await openScan();
-  await phone.setOnline(false);
+  phone.setOnline(false);
   await see('Needs connection');
   expect(await control('Choose from gallery')).toBeDisabled();
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import ReorderableList from 'react-native-reorderable-list';
 import {
   control,
   eventually,
@@ -120,7 +121,8 @@ test('a swiped set comes back with undo', async () => {
 test('dragging an exercise takes its sets along', async () => {
   await openSession();
   await quickEnter('bench 60 for 5 and squat 80 for 5');
-  fireEvent(await control('Squat'), 'reorder', { from: 3, to: 0 });
+  await see('Squat');
+  screen.UNSAFE_getByType(ReorderableList).props.onReorder({ from: 3, to: 0 });
   await eventually(shownSets, ['Squat set 1, 80 kg × 5', 'Bench Press set 1, 60 kg × 5']);
 });
 
@@ -177,7 +179,7 @@ test('the screen stays awake until the workout is finished', async () => {
 
 test('killed while offline, the app reopens with the sets, the rest and the queue', async () => {
   const phone = await openSession();
-  await phone.setOnline(false);
+  phone.setOnline(false);
   await quickEnter('bench 3x5 100');
   await see('Rest');
 
@@ -185,7 +187,7 @@ test('killed while offline, the app reopens with the sets, the rest and the queu
   await press(/^Resume/);
   await see('Rest');
   expect(shownSets()).toHaveLength(3);
-  await phone.setOnline(true);
+  phone.setOnline(true);
   await eventually(() => phone.synced('setEntry'), Array(3).fill({ weight: 100 }));
 });
 

@@ -1,5 +1,5 @@
 // What a user does and sees.
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Alert } from 'react-native';
 import { server } from './phone.jsx';
 
@@ -41,7 +41,7 @@ export async function type(label, text) {
 /** Gestures are measured natively, so this starts from the end of the swipe. */
 export async function swipeAway(name) {
   const row = await control(name);
-  await act(async () => fireEvent(row, 'swipeableOpen'));
+  fireEvent(row, 'swipeableOpen');
 }
 
 /** Taps a button of the system dialog, and gives the dialog's words. */
@@ -49,7 +49,7 @@ export async function answerDialog(label) {
   await waitFor(() => expect(Alert.alert).toHaveBeenCalled());
   const [title, message, buttons] = Alert.alert.mock.lastCall;
   Alert.alert.mockClear();
-  await act(async () => buttons.find((button) => button.text === label).onPress());
+  buttons.find((button) => button.text === label).onPress();
   return `${title} ${message}`;
 }
 
@@ -65,8 +65,8 @@ export async function say(phone, words, { mic: label = 'Log by voice', ...how } 
   fireEvent(mic, 'pressIn');
   const microphone = await openMicrophoneOf(phone);
   phone.services.clock.advance(1000);
-  await act(async () => microphone.hear(words, how));
-  await act(async () => fireEvent(mic, 'pressOut'));
+  microphone.hear(words, how);
+  fireEvent(mic, 'pressOut');
 }
 
 export function eventually(read, expected) {
@@ -88,4 +88,9 @@ export async function signInAs(email) {
   await press('Send me a code');
   await field('Code');
   await type('Code', server.lastCodeFor(email));
+}
+
+/** A chart's opening animation runs on after it has gone, and would crash Jest's teardown. */
+export function letChartsSettle() {
+  return new Promise((resolve) => setTimeout(resolve, 2000));
 }

@@ -9,11 +9,16 @@ import { nextId, NOW, profileWith } from '../records.js';
 import { see } from './gestures.js';
 
 export let server;
+const calls = [];
 
 beforeAll(async () => {
   server = await outsideJest.startTestServer();
 });
-afterEach(() => server.aiClient.reset());
+afterEach(async () => {
+  // A call still on its way would otherwise reach the AI in the next test.
+  await Promise.allSettled(calls.splice(0));
+  server.aiClient.reset();
+});
 afterAll(() => server.close());
 
 function createClock({ now = NOW, timeZone = 'UTC' }) {
@@ -31,8 +36,12 @@ export function createPhone({ session = null, services, settings, ...time } = {}
   const fake = createFakePhone({ sign: server.signReceipt, newId: nextId });
   const phone = { ...fake, session, send: outsideJest.fetch, fileToPick: null, sharedFiles: [] };
   Object.assign(phone.settings, settings);
-  const fetch = (...call) =>
-    fake.services.network.get() ? phone.send(...call) : Promise.reject(new Error('Offline'));
+
+  function fetch(...call) {
+    if (!fake.services.network.get()) return Promise.reject(new Error('Offline'));
+    calls.push(phone.send(...call));
+    return calls.at(-1);
+  }
 
   phone.services = {
     ...fake.services,
@@ -62,7 +71,7 @@ export function createPhone({ session = null, services, settings, ...time } = {}
       screen.unmount();
       phone.launch();
     },
-    setOnline: (isOnline) => act(async () => fake.services.network.set(isOnline)),
+    setOnline: (isOnline) => act(() => fake.services.network.set(isOnline)),
     spoken: () => fake.seen.get().spoken.join(' '),
     balance: () => server.balanceOf((session ?? phone.session).user.id),
 
