@@ -19,7 +19,7 @@ export async function freePort() {
 /** Runs a command in a process group of its own. `printed(pattern)` waits for its latest match. */
 export function launch(command, args, env) {
   const child = spawn(command, args, { env, detached: true });
-  const exited = once(child, 'exit');
+  const exited = once(child, 'close');
   const hasEnded = () => child.exitCode !== null || child.signalCode !== null;
   let output = '';
   for (const stream of [child.stdout, child.stderr])

@@ -33,6 +33,15 @@ export function optional(schema) {
   return schema.nullable().default(null);
 }
 
+/** The length is checked first, so that a huge list is refused without reading its items. */
+export function listOf(item, { min = 0, max, tooFew, tooMany }) {
+  return z
+    .array(z.unknown())
+    .min(min, tooFew)
+    .max(max, { error: tooMany, abort: true })
+    .pipe(z.array(item));
+}
+
 export const NAME_LIMIT = 80;
 export const TEMPLATE_NAME_LIMIT = 40;
 export const NOTE_LIMIT = 500;

@@ -1,6 +1,6 @@
 // Every kind of record that syncs. `type` names the kind, since a goal has a `kind` of its own.
 import { z } from 'zod';
-import { fields, goalTargets, optional, problemWith } from './fields.js';
+import { fields, goalTargets, listOf, optional, problemWith } from './fields.js';
 import { GOAL_KINDS } from './goals.js';
 import { itemTotals, MEAL_TYPES } from './meals.js';
 import { EQUIPMENT, FITNESS_LEVELS, GOAL_TYPES, PERSONAS, PROFILE_ID } from './profile.js';
@@ -41,10 +41,12 @@ export const planLineSchema = z.object({
   note: optional(fields.note),
 });
 
-export const planSchema = z
-  .array(planLineSchema)
-  .min(1, 'Add at least one exercise')
-  .max(150, 'A template can have up to 150 lines');
+export const planSchema = listOf(planLineSchema, {
+  min: 1,
+  max: 150,
+  tooFew: 'Add at least one exercise',
+  tooMany: 'A template can have up to 150 lines',
+});
 
 export const mealItemSchema = z.object({
   name: fields.name,
@@ -58,16 +60,18 @@ export const mealItemSchema = z.object({
   corrected: z.boolean().default(false),
 });
 
-export const mealItemsSchema = z
-  .array(mealItemSchema)
-  .min(1, 'Add at least one item')
-  .max(40, 'A meal can have up to 40 items');
+export const mealItemsSchema = listOf(mealItemSchema, {
+  min: 1,
+  max: 40,
+  tooFew: 'Add at least one item',
+  tooMany: 'A meal can have up to 40 items',
+});
 
 const profile = record('profile', {
   id: z.literal(PROFILE_ID),
   fitnessLevel: z.enum(FITNESS_LEVELS),
-  goalTypes: z.array(z.enum(GOAL_TYPES)).max(GOAL_TYPES.length),
-  equipment: z.array(z.enum(EQUIPMENT)).max(EQUIPMENT.length),
+  goalTypes: listOf(z.enum(GOAL_TYPES), { max: GOAL_TYPES.length }),
+  equipment: listOf(z.enum(EQUIPMENT), { max: EQUIPMENT.length }),
   weightUnit: fields.unit,
   persona: z.enum(PERSONAS),
   spokenReplies: z.enum(['full', 'brief', 'off']),

@@ -1,15 +1,6 @@
-import {
-  letChartsSettle,
-  openTab,
-  press,
-  quickEnter,
-  see,
-  startEmptyWorkout,
-} from '../support/app/gestures.js';
+import { openTab, press, quickEnter, see, startEmptyWorkout } from '../support/app/gestures.js';
 import { openApp } from '../support/app/phone.jsx';
 import { daysAgo, workoutOn } from '../support/records.js';
-
-afterAll(letChartsSettle);
 
 test('85 × 5 after 80 × 5 is a record, with an estimated 1RM of 99.2 in Progress', async () => {
   await openApp({ records: workoutOn(daysAgo(3), 'bench 80 for 5') });

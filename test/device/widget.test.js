@@ -2,8 +2,7 @@ import { addDays, localDayOf, timestampAt } from '@platespeak/rules/days';
 import { createLogbook } from '@platespeak/rules/logbook';
 import { LOG_LINK, widgetSnapshot } from '@platespeak/rules/widget';
 import { clock } from '../../app/src/device/clock.js';
-import { widget } from '../../app/src/device/widget';
-import { drawWidgetAt, widgetWordsAt } from '../support/app/nativeWidgets.js';
+import { drawWidgetAt, widget, widgetWordsAt } from '../support/app/nativeWidgets.js';
 import { mealOn, workoutOn } from '../support/records.js';
 
 const timeZone = clock.timeZone();

@@ -13,8 +13,8 @@ export function coachMessages({ partOf }) {
   };
 }
 
-export function recordHolders({ partOf }) {
-  const slotOf = (userId) => partOf(userId, 'recordHolders', { kept: null });
+export function coachCache({ partOf }) {
+  const slotOf = (userId) => partOf(userId, 'coachCache', { kept: null });
   return {
     find: async (userId) => slotOf(userId).kept,
 

@@ -1,6 +1,6 @@
 import { ApiError } from '@platespeak/server/src/ApiError.js';
 import { identities, signInCodes, tokens, users } from './accounts.js';
-import { coachMessages, recordHolders } from './coach.js';
+import { coachMessages, coachCache } from './coach.js';
 import { aiRequests, ledger } from './credits.js';
 import { records } from './records.js';
 
@@ -22,7 +22,7 @@ export function createMemoryStore() {
     coachMessages: coachMessages(memory),
     identities: identities(memory),
     ledger: ledger(memory),
-    recordHolders: recordHolders(memory),
+    coachCache: coachCache(memory),
     records: records(memory),
     signInCodes: signInCodes(),
     tokens: tokens(memory),

@@ -24,12 +24,10 @@ export function records({ partOf }) {
       return keys.flatMap((key) => rows.get(recordKey(key))?.record ?? []);
     },
 
-    async forCoach(userId, days) {
+    async onDays(userId, days) {
       return [...logOf(userId).rows.values()]
         .map(({ record }) => record)
-        .filter(
-          ({ type, localDay }) => days.includes(localDay) || ['profile', 'goal'].includes(type),
-        );
+        .filter(({ localDay }) => days.includes(localDay));
     },
 
     async pageAfter(userId, cursor, { count, bytes }) {

@@ -32,11 +32,9 @@ export const records = (query) => ({
     return rows.map(({ body }) => body);
   },
 
-  /** The profile, the goals, and every record of these days. */
-  async forCoach(userId, days) {
+  async onDays(userId, days) {
     const rows = await query(
-      `SELECT body FROM records
-       WHERE user_id = $1 AND (local_day = ANY ($2) OR type IN ('profile', 'goal'))`,
+      'SELECT body FROM records WHERE user_id = $1 AND local_day = ANY ($2)',
       [userId, days],
     );
     return rows.map(({ body }) => body);

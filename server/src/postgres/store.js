@@ -1,11 +1,11 @@
 import { ApiError } from '../ApiError.js';
 import { aiRequests } from './aiRequests.js';
+import { coachCache } from './coachCache.js';
 import { coachMessages } from './coachMessages.js';
 import { openDatabase } from './database.js';
 import { identities } from './identities.js';
 import { ledger } from './ledger.js';
 import { migrate } from './migrate.js';
-import { recordHolders } from './recordHolders.js';
 import { records } from './records.js';
 import { signInCodes } from './signInCodes.js';
 import { tokens } from './tokens.js';
@@ -17,7 +17,7 @@ function subjectsOn(query) {
     coachMessages: coachMessages(query),
     identities: identities(query),
     ledger: ledger(query),
-    recordHolders: recordHolders(query),
+    coachCache: coachCache(query),
     records: records(query),
     signInCodes: signInCodes(query),
     tokens: tokens(query),

@@ -1,18 +1,8 @@
 import { weighInOn } from '@platespeak/rules/progress';
 import { screen } from '@testing-library/react-native';
-import {
-  control,
-  eventually,
-  letChartsSettle,
-  openTab,
-  press,
-  say,
-  see,
-} from '../../support/app/gestures.js';
+import { control, eventually, openTab, press, say, see } from '../../support/app/gestures.js';
 import { openApp, server } from '../../support/app/phone.jsx';
 import { daysAgo, mealOn, record, TODAY } from '../../support/records.js';
-
-afterAll(letChartsSettle);
 
 const LATE_IN_NEW_YORK = { now: '2026-08-27T03:30:00Z', timeZone: 'America/New_York' };
 

@@ -1,17 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { sampleHistory } from '../../../dev/sampleHistory/index.js';
-import {
-  control,
-  eventually,
-  letChartsSettle,
-  openTab,
-  press,
-  see,
-} from '../../support/app/gestures.js';
+import { control, eventually, openTab, press, see } from '../../support/app/gestures.js';
 import { openApp } from '../../support/app/phone.jsx';
 import { TODAY } from '../../support/records.js';
-
-afterAll(letChartsSettle);
 
 const STRONG = `Date,Workout Name,Exercise Name,Set Order,kg,Reps,km,Seconds,Notes
 2025-01-06 18:00:00,Push,Bench Press (Barbell),1,80,5,0,0,

@@ -3,7 +3,6 @@ import { weighInOn } from '@platespeak/rules/progress';
 import { screen } from '@testing-library/react-native';
 import {
   eventually,
-  letChartsSettle,
   openTab,
   press,
   see,
@@ -13,8 +12,6 @@ import {
 } from '../../support/app/gestures.js';
 import { openApp } from '../../support/app/phone.jsx';
 import { daysAgo, mealOn, record, TODAY, workoutOn } from '../../support/records.js';
-
-afterAll(letChartsSettle);
 
 async function openProgress(records, options) {
   const phone = await openApp({ records, ...options });

@@ -89,8 +89,3 @@ export async function signInAs(email) {
   await field('Code');
   await type('Code', server.lastCodeFor(email));
 }
-
-/** A chart's opening animation runs on after it has gone, and would crash Jest's teardown. */
-export function letChartsSettle() {
-  return new Promise((resolve) => setTimeout(resolve, 2000));
-}

@@ -1,19 +1,18 @@
-import { beforeEach } from 'node:test';
 import { configure } from '@testing-library/react-native';
 
 // Screens wait for a real server and database, on a machine that may be busy.
 configure({ asyncUtilTimeout: Number(process.env.WAIT_MS ?? 20_000) });
 
-// Answers from the real server arrive whenever they do, which no `act` could wrap.
-beforeEach(() => {
-  global.IS_REACT_ACT_ENVIRONMENT = false;
-});
+function leaveOut(level, words) {
+  const print = console[level];
+  console[level] = (message, ...details) =>
+    String(message).includes(words) || print(message, ...details);
+}
 
+// Answers from the real server arrive whenever they do, which no `act` could wrap.
+leaveOut('error', 'was not wrapped in act');
 // A sheet looks for its scroll view's native handle, and there is none under Jest.
-const { warn } = console;
-console.warn = (message, ...details) => {
-  if (!String(message).includes('scrollable node handle')) warn(message, ...details);
-};
+leaveOut('warn', 'scrollable node handle');
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

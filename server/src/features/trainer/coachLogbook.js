@@ -1,5 +1,5 @@
-// The part of a user's history that the coach needs: the last days, and the sets that hold a
-// personal record. Those sets are kept between calls, so that a message does not read every year.
+// The coach needs the last days in full, and from before them only each lift's bests. Those are
+// kept between calls, so that a message reads what has changed and not every year.
 import { COACH_DAYS } from '@platespeak/rules/coachFacts';
 import { createLogbook } from '@platespeak/rules/logbook';
 import { daysUpTo } from '@platespeak/rules/progress';
@@ -8,25 +8,37 @@ import { readAllAfter } from '../sync/exchangeChanges.js';
 
 const NONE_KEPT = { cursor: 0, records: [] };
 
-function holdersIn(logbook) {
-  const sets = logbook.lifts().flatMap(({ best, heaviest }) => [best, heaviest]);
-  const holders = sets.flatMap(({ id, workoutExerciseId }) => {
+// At one a day, enough for the trend of the last four weeks.
+const WEIGH_INS_KEPT = 30;
+
+function worthKeeping(logbook) {
+  const sets = logbook.lifts().flatMap(({ best, heaviest, lastSet }) => [best, heaviest, lastSet]);
+  const withParents = sets.flatMap(({ id, workoutExerciseId }) => {
     const exercise = logbook.get('workoutExercise', workoutExerciseId);
     return [logbook.get('workout', exercise.workoutId), exercise, logbook.get('setEntry', id)];
   });
-  return [...new Set([...holders, ...logbook.weighIns().slice(-1)])];
+  return [
+    ...new Set([
+      logbook.profile(),
+      ...logbook.goals(),
+      ...logbook.weighIns().slice(-WEIGH_INS_KEPT),
+      ...withParents,
+    ]),
+  ];
 }
 
-/** Once a holder is edited or deleted, the record may fall to any set in history. */
-function touchesAHolder(changes, kept) {
-  const holderKeys = new Set(kept.records.map(recordKey));
-  return changes.records.some((each) => each.type !== 'workout' && holderKeys.has(recordKey(each)));
+/** Once a best is edited or deleted, its place may fall to any set in history. */
+function outdates(changes, kept) {
+  const keptKeys = new Set(kept.records.map(recordKey));
+  const leavesAGap = ({ type, deletedAt }) =>
+    deletedAt || type === 'setEntry' || type === 'workoutExercise';
+  return changes.records.some((each) => leavesAGap(each) && keptKeys.has(recordKey(each)));
 }
 
 export async function readCoachLogbook({ store }, userId, today) {
-  let kept = (await store.recordHolders.find(userId)) ?? NONE_KEPT;
+  let kept = (await store.coachCache.find(userId)) ?? NONE_KEPT;
   let changes = await readAllAfter(store, userId, kept.cursor);
-  if (touchesAHolder(changes, kept)) {
+  if (outdates(changes, kept)) {
     kept = NONE_KEPT;
     changes = await readAllAfter(store, userId, 0);
   }
@@ -34,11 +46,11 @@ export async function readCoachLogbook({ store }, userId, today) {
   // A changed set needs its exercise and workout, which share its day.
   const changedDays = changes.records.flatMap(({ localDay }) => localDay ?? []);
   const days = [...new Set([...daysUpTo(today, COACH_DAYS), ...changedDays])];
-  const nearby = kept === NONE_KEPT ? [] : await store.records.forCoach(userId, days);
+  const nearby = kept === NONE_KEPT ? [] : await store.records.onDays(userId, days);
   const logbook = createLogbook([...kept.records, ...changes.records, ...nearby]);
 
   if (changes.cursor !== kept.cursor) {
-    await store.recordHolders.put(userId, { cursor: changes.cursor, records: holdersIn(logbook) });
+    await store.coachCache.put(userId, { cursor: changes.cursor, records: worthKeeping(logbook) });
   }
   return logbook;
 }

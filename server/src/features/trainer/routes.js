@@ -1,4 +1,4 @@
-import { fields, optional } from '@platespeak/rules/fields';
+import { fields, listOf, optional } from '@platespeak/rules/fields';
 import { PERSONAS } from '@platespeak/rules/profile';
 import { mealItemSchema } from '@platespeak/rules/recordSchemas';
 import { spokenSetSchema } from '@platespeak/rules/setPhrase';
@@ -16,18 +16,15 @@ const MESSAGES_PER_PAGE = 50;
 const unit = optional(fields.unit);
 const persona = optional(z.enum(PERSONAS));
 
-// The length is checked first, so that a huge list is refused without reading its items.
-const listOf = (item, most) => z.array(z.unknown()).max(most).pipe(z.array(item)).default([]);
-
 const workoutBody = spokenBody({
   unit,
   persona,
   lastSet: optional(spokenSetSchema),
-  ownExercises: listOf(fields.name, 100),
+  ownExercises: listOf(fields.name, { max: 100 }).default([]),
 });
 const mealBody = spokenBody({
   localTime: optional(fields.time),
-  knownItems: listOf(mealItemSchema, 20),
+  knownItems: listOf(mealItemSchema, { max: 20 }).default([]),
 });
 const boardBody = z.object({ requestId: fields.id, photo: photoSchema, unit });
 const coachBody = spokenBody({ today: optional(fields.day), persona });

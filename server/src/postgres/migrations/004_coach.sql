@@ -10,9 +10,8 @@ CREATE TABLE coach_messages (
   PRIMARY KEY (user_id, seq)
 );
 
--- A cache: the records that held a personal record at `seq`. An absent row is worked out again.
-CREATE TABLE record_holders (
+-- What the coach keeps of a user's older history. An absent row is worked out again.
+CREATE TABLE coach_cache (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
-  seq bigint NOT NULL,
-  records json NOT NULL
+  kept json NOT NULL
 );
