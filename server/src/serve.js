@@ -28,6 +28,8 @@ export async function serve(app, services, { host, port }) {
   stopRequested.then(async () => {
     app.log.info('finishing the calls in flight');
     clearInterval(timer);
+    // A connection that was busy just now would otherwise be kept alive for another minute.
+    setInterval(() => app.server.closeIdleConnections(), 100).unref();
     await app.close();
     await services.store.close();
   });
