@@ -26,6 +26,7 @@ export function launch(command, args, env) {
     stream.on('data', (chunk) => (output += chunk));
 
   return {
+    pid: child.pid,
     exited,
     output: () => output,
 

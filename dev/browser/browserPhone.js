@@ -1,10 +1,20 @@
 import { createBackend } from '@platespeak/app/src/api/backend.js';
 import { clock } from '@platespeak/app/src/device/clock.js';
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as indexedDb from 'idb-keyval';
 import { signAt } from '../standIns/fakeBilling.js';
 import { createFakePhone } from '../standIns/fakePhone.js';
 
 const SESSION_KEY = 'platespeak.session';
+
+// AsyncStorage's browser version stops at 5 MB, which a long import would pass.
+const storage = {
+  getItem: async (key) => (await indexedDb.get(key)) ?? null,
+  multiGet: async (keys) =>
+    (await indexedDb.getMany(keys)).map((value, index) => [keys[index], value ?? null]),
+  getAllKeys: indexedDb.keys,
+  setItem: indexedDb.set,
+  multiRemove: indexedDb.delMany,
+};
 
 const sessionStore = {
   read: async () => JSON.parse(localStorage.getItem(SESSION_KEY)),
@@ -52,7 +62,7 @@ export function createBrowserPhone() {
     ...phone,
     services: {
       ...phone.services,
-      storage: AsyncStorage,
+      storage,
       speaker: aloud,
       backend,
       clock,

@@ -5,6 +5,7 @@ import { problemWith } from '@platespeak/rules/fields';
 import { readSetPhrase, spokenSetSchema } from '@platespeak/rules/setPhrase';
 import { runsOfEqualSets, setText, spokenSets } from '@platespeak/rules/setText';
 import * as fc from 'fast-check';
+import { MEANINGS } from '../../rules/src/setPhrase/vocabulary.js';
 import { seeded } from '../support/seeded.js';
 
 const BENCH = { exercise: 'Bench Press', reps: 8, weight: 175, unit: 'lb' };
