@@ -63,7 +63,10 @@ export const DUMBBELL = [
   ['Incline Dumbbell Fly', 'incline fly', 'chest'],
   ['Dumbbell Pullover', 'pullover'],
   ['Dumbbell Shoulder Press', 'dumbbell overhead press, dumbbell ohp', 'standing'],
-  ['Seated Dumbbell Shoulder Press', 'seated dumbbell press, seated dumbbell overhead press'],
+  [
+    'Seated Dumbbell Shoulder Press',
+    'seated dumbbell press, seated dumbbell ohp, seated dumbbell overhead press',
+  ],
   ['Arnold Press', 'arnold'],
   ['Lateral Raise', 'lateral, lat raise, side raise', 'side standing'],
   ['Front Raise'],

@@ -1,6 +1,7 @@
 // Reduces a name to its bare words, so that "Pull-Ups (Weighted)" meets "weighted pullup".
 const SPELLINGS = new Map(
   Object.entries({
+    1: 'single',
     bb: 'barbell',
     db: 'dumbbell',
     dumbell: 'dumbbell',

@@ -7,6 +7,7 @@ export const BODYWEIGHT = [
   ['Chest-to-Bar Pull-Up', 'chest to bar'],
   ['Muscle-Up'],
   ['Inverted Row', 'ring row, trx row'],
+  ['Band Pull-Apart', 'pull apart'],
   ['Push-Up', 'press up'],
   ['Diamond Push-Up'],
   ['Incline Push-Up'],

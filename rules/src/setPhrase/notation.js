@@ -27,23 +27,34 @@ const when = (holds, roles) => (tokens, around) =>
     around,
   ) && as(roles)(tokens);
 
+const follows = (token, tags) => token.facts?.some((fact) => isOneOf(fact, tags));
+
+/** A line keeps to one notation, so the entry before shows how to read this one. */
+function entryBefore(before) {
+  const { facts = [] } = before(before(1).tag === ',' ? 2 : 1);
+  return facts.map(({ tag }) => tag).join(' ');
+}
+
 function threeNumbers(tokens) {
   const [a, , b, , c] = tokens;
-  const weightLeads =
-    a.tag === 'weight' || (c.tag === 'n' && (!couldBeSets(a) || (a.value > 5 && c.value <= 5)));
+  const isLightWeight = (a.value === 0 || a.value >= 5) && c.value <= 5 && a.value !== c.value;
+  const weightLeads = a.tag === 'weight' || (c.tag === 'n' && (!couldBeSets(a) || isLightWeight));
   if (!weightLeads) {
     const weightTrails = c.tag === 'weight' || !couldBeReps(c) || (a.value <= 5 && c.value > 5);
     return weightTrails && couldBeSets(a) ? as('setCount repCount weight')(tokens) : UNSURE;
   }
-  // Weight × reps × sets is the usual order, but few people do ten sets of three.
+  // Few people do ten sets of three, so "100x3x10" may have its sets in the middle.
   if (c.value <= 6 || (couldBeSets(c) && b.value > 5))
     return as('weight repCount setCount')(tokens);
   const setsLead = !couldBeSets(c) && couldBeReps(c) && b.value <= 5 && a.value > c.value;
   return setsLead ? as('weight setCount repCount')(tokens) : UNSURE;
 }
 
-function twoNumbers(tokens, { exercise, hasWeight }) {
+function twoNumbers(tokens, { exercise, hasWeight, before, after }) {
   const [a, , b] = tokens;
+  const goesOnAlike =
+    entryBefore(before) === 'weight repCount' && !isOneOf(after(1), 'at|with|weight');
+  if (goesOnAlike && a.value > 5 && couldBeReps(b)) return as('weight repCount')(tokens);
   if (!exercise.needsWeight || isTimed(exercise)) {
     return couldBeSets(a) ? as('setCount repCount')(tokens) : UNSURE;
   }
@@ -54,8 +65,6 @@ function twoNumbers(tokens, { exercise, hasWeight }) {
   if (couldBeSets(a)) return as('setCount repCount')(tokens);
   return a.value >= b.value || a.value % 1 ? as('weight repCount')(tokens) : UNSURE;
 }
-
-const follows = (token, tags) => token.facts?.some((fact) => isOneOf(fact, tags));
 
 /** The 6 in "10, 8, 6 at 100" belongs with the reps before it. */
 const endsAList = (before) =>

@@ -29,7 +29,7 @@ export function isPlausibleFact(fact, { kind, needsWeight }) {
   if (fact.isOnBar) return kind === 'barbell' && !fact.isChange;
   if (!fact.isGuessed) return true;
   if (fact.tag === 'repCount') return !needsWeight || fact.value <= MOST_UNNAMED_REPS;
-  if (fact.tag !== 'weight') return true;
+  if (fact.tag !== 'weight' || (fact.value === 0 && kind !== 'barbell')) return true;
   // "Leg press 3x10 at 8" gives an effort, and no weight.
   if (fact.followsAt && couldBeEffort(fact) && ['machine', 'bodyweight'].includes(kind))
     return false;

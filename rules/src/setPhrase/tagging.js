@@ -28,7 +28,7 @@ function listedNameAt(words, start) {
     const isNew = (part) => EXERCISE_WORDS.has(part) && !bareWords.includes(part);
     if (parts.length === 0 || !parts.every(isNew)) break;
     bareWords.push(...parts);
-    const listed = word !== 'one' && exerciseWithWords(bareWords);
+    const listed = !numberToken(word) && exerciseWithWords(bareWords);
     if (listed) {
       const said = words.slice(start, start + index + 1);
       match = { length: said.length, tokens: [{ tag: 'word', said, listed }] };

@@ -30,7 +30,7 @@ export const MEANINGS = {
   at: list('at | @'),
   with: list('with | w | w / | using | holding'),
   of: list('of | off'),
-  and: list('and | &'),
+  and: ['and'],
   ',': [...list(', | . | ; | / | - | – | — | ! | but'), '\n', '|'],
   then: list(`then | and then | followed by | after that | dropped to | drop to | down to | up to |
     went up to | went down to | worked up to | dropped down to | bumped it to | bumped up to | →`),
@@ -100,6 +100,7 @@ export const MEANINGS = {
     in | it | that | thats | was | were | as | this time | today | each | all | total | also | held |
     hold | weight | extra | added weight | assistance | assist | across | lets see | to failure | pr |
     new pr | pb | easy | solid | nice | felt good | felt easy | felt heavy | felt great | felt hard |
+    superset | with a belt | belt | belted | with straps | $ |
     knocked out | banged out | : | ( | ) | [ | ] | " | =`),
 };
 
