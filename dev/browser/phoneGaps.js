@@ -1,8 +1,9 @@
-import { Alert, TextInput } from 'react-native';
+import { Alert, BackHandler, TextInput } from 'react-native';
 import { openAlert } from './AlertDialog.jsx';
 
 // What React Native has on a phone and lacks in a browser.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+BackHandler.addEventListener = () => ({ remove() {} });
 Alert.alert = (title, message, buttons) => openAlert.set({ title, message, buttons });
 
 // A phone draws no focus ring inside a field, and no scroll bar beside a list.

@@ -64,6 +64,17 @@ test('a partial result and then nothing ends as stalled, with its words', async 
   expect(await heard).toMatchObject({ transcripts: ['squat 100'], ending: 'stalled' });
 });
 
+test('an error while stopping does not spoil a final result', async () => {
+  const { heard, stop } = await startListening();
+  recognizer.stop.mockImplementationOnce(() => [
+    recognizer.emit('error', { error: 'client' }),
+    recognizer.emit('end'),
+  ]);
+  result(true, 'squat 100 for 5');
+  stop('finish');
+  expect((await heard).ending).toBe('finished');
+});
+
 test.each([
   ['no-speech', 'finished'],
   ['interrupted', 'interrupted'],

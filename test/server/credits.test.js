@@ -133,3 +133,11 @@ test('the operator can grant credits to an address', async () => {
   );
   assert.equal(await balance(), 35);
 });
+
+test('an AI call that never answers is given up at 17 seconds, and refunded', async (t) => {
+  const timers = t.mock.method(globalThis, 'setTimeout');
+  const { answer } = await callInFlight();
+  const [onDeadline] = timers.mock.calls.find((call) => call.arguments[1] === 17_000).arguments;
+  onDeadline();
+  assert.deepEqual([(await answer).status, await balance()], [502, 10]);
+});

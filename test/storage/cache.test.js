@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createUserStore } from '../../app/src/storage/userStore.js';
 import { sampleHistory } from '../../dev/sampleHistory/index.js';
 import { serverForTests } from '../server/serverForTests.js';
 import { daysAgo, mealOn, TODAY } from '../support/records.js';
@@ -87,4 +88,13 @@ test('a meal moved to another week is there once after a restart', async () => {
   await phone.restart();
   await phone.store.loadHistory();
   assert.deepEqual(phone.logbook.loggedDays(), [daysAgo(30)]);
+});
+
+test('a token refused before anything has loaded wipes no unsent set', async () => {
+  const account = await server.signIn();
+  const phone = await openStorePhone(account);
+  await phone.logSets('squat 100 for 5');
+  await createUserStore({ ...phone, userId: account.user.id }).wipeUnlessUnsent();
+  await phone.restart();
+  assert.deepEqual(phone.liftedWeights(), [100]);
 });

@@ -108,6 +108,8 @@ export async function recognize({ hints, isHandsFree, onWords, onLevel, until })
       ending ??= transcript.isSettled() ? 'finished' : 'stalled';
       recognizer.abort();
     }
+    // An error that follows the final result, while stopping, has cost no words.
+    if (reason === 'finish' && ending === 'failed' && transcript.isSettled()) ending = 'finished';
     return { transcripts: transcript.all(), audio: null, ending: ending ?? 'finished' };
   } finally {
     clearTimeout(timer);

@@ -5,10 +5,17 @@ import { showError, showMessage } from '#src/shared/utils/toasts.js';
 import { createUserStore } from '#src/storage/userStore.js';
 
 function openAccount({ backend, storage, files, clock }, session, onEnded) {
-  const end = () => onEnded(session);
-  // When the token is refused the user's data stays on the phone, so nothing unsent is lost.
-  const api = backend.signedIn(session.token, () => end().catch(showError));
+  const api = backend.signedIn(session.token, () => leave(store.wipeUnlessUnsent).catch(showError));
   const store = createUserStore({ storage, clock, userId: session.user.id, exchange: api.sync });
+
+  async function leave(clearStore) {
+    try {
+      await clearStore();
+      await files.clearShared();
+    } finally {
+      await onEnded(session);
+    }
+  }
 
   return {
     user: session.user,
@@ -16,10 +23,7 @@ function openAccount({ backend, storage, files, clock }, session, onEnded) {
     store,
 
     async signOut() {
-      const { unsentCount, rejected } = store.getState();
-      await (unsentCount + rejected.length === 0 ? store.wipe() : store.close());
-      await files.clearShared();
-      await end();
+      await leave(store.wipeUnlessUnsent);
       await api
         .signOut()
         .catch(() => showMessage('You are signed out here, but the server could not be told.'));
@@ -27,9 +31,7 @@ function openAccount({ backend, storage, files, clock }, session, onEnded) {
 
     async deleteAccount() {
       await api.deleteAccount();
-      await store.wipe();
-      await files.clearShared();
-      await end();
+      await leave(store.wipe);
     },
   };
 }

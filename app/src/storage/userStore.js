@@ -90,7 +90,12 @@ export function createUserStore({ storage, userId, clock, exchange }) {
     },
 
     // Both let the saves already asked for finish first.
-    close: () => inTurn(values.close),
     wipe: () => inTurn(values.wipe),
+    wipeUnlessUnsent: () =>
+      inTurn(async () => {
+        await loading.load();
+        const { unsentCount, rejected } = currentState();
+        await (unsentCount + rejected.length === 0 ? values.wipe() : values.close());
+      }),
   };
 }

@@ -51,7 +51,7 @@ const roleByHeading = new Map(
 
 /** Each role's position, or null if these headings are no export's. */
 function columnsOf(headings, firstRow) {
-  const roles = headings.map((heading) => roleByHeading.get(plainWords(heading.normalize())));
+  const roles = headings.map((heading) => roleByHeading.get(plainWords(heading)));
   const hasWeight = ['weight', 'kg', 'lb'].some((role) => roles.includes(role));
   const isKnown = hasWeight && ['start', 'exercise', 'reps'].every((role) => roles.includes(role));
   const isTranslatedStrong =

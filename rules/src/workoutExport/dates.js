@@ -30,11 +30,7 @@ function monthNumberOf(word) {
 }
 
 function dayIn(written, numericOrder) {
-  const parts =
-    written
-      .toLowerCase()
-      .normalize()
-      .match(/\p{L}{3,}|\d+/gu) ?? [];
+  const parts = written.toLowerCase().match(/\p{L}{3,}|\d+/gu) ?? [];
   if (parts.length !== 3) return null;
   const monthAt = parts.findIndex((part) => !/\d/.test(part));
   const numbers = parts.map((part, index) => (index === monthAt ? monthNumberOf(part) : part));

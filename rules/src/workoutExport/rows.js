@@ -13,7 +13,7 @@ function linesIn(cells) {
 
 /** The rows under the header, each with its `line` in the file and its trimmed cells by role. */
 export function readRows(fileText) {
-  const text = fileText.replace(/\r\n?/g, '\n');
+  const text = fileText.normalize().replace(/\r\n?/g, '\n');
   const header = findHeader(text);
   if (!header) throw new Error(NOT_AN_EXPORT);
 

@@ -31,7 +31,7 @@ const limits = z.object({
   meters: fields.meters.nullable(),
 });
 
-const kindOf = (row) => (row.setKind ?? '').toLowerCase().normalize();
+const kindOf = (row) => (row.setKind ?? '').toLowerCase();
 const usedOrNull = (value) => (value === 0 ? null : value);
 
 export const isRestTimer = (row) => REST_TIMERS.includes(kindOf(row));

@@ -1,10 +1,10 @@
 export { ActiveWorkoutBar } from './components/ActiveWorkoutBar.jsx';
 export { PlanEditor } from './components/PlanEditor.jsx';
 export { WorkoutRow } from './components/WorkoutRow.jsx';
-export { useActiveWorkout } from './hooks/useActiveWorkout.js';
 export { useAutomaticFinish } from './hooks/useAutomaticFinish.js';
 export { useFinishWorkout } from './hooks/useFinishWorkout.js';
 export { useLogSets } from './hooks/useLogSets.js';
+export { useOpenWorkout } from './hooks/useOpenWorkout.js';
 export { useRest } from './hooks/useRest.js';
 export { useRestCue } from './hooks/useRestCue.js';
 export { useSaveTemplate } from './hooks/useSaveTemplate.js';

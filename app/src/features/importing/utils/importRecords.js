@@ -58,12 +58,15 @@ export function newRecordsOfWorkouts(workouts, logbook) {
 
 /** A restore brings back what is missing or deleted, and the goals as they were. */
 export function recordsToRestore(records, logbook) {
-  return records.filter((record) => {
+  function isWanted(record) {
     const stored = logbook.get(record.type, record.id);
     return (
       !stored || stored.deletedAt || (record.type === 'goal' && record.target !== stored.target)
     );
-  });
+  }
+  const keptFromHealth = (record) =>
+    record.healthSyncState === 'pending' ? { ...record, healthSyncState: 'off' } : record;
+  return records.filter(isWanted).map(keptFromHealth);
 }
 
 /** Call before saving the records. Gives what to save to take them back. */

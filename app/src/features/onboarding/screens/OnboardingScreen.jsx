@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { BackHandler, StyleSheet, Text, View } from 'react-native';
 import { Bar, Button, IconButton, Screen } from '#src/shared/components/index.js';
 import { useMoment, useSave } from '#src/shared/hooks/index.js';
 import { layout, space, text, TOUCH_SIZE } from '#src/shared/theme/index.js';
@@ -17,6 +17,14 @@ export function OnboardingScreen() {
   const isLast = index === STEPS.length - 1;
 
   const change = (changes) => setAnswers({ ...answers, ...changes });
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIndex(Math.max(0, index - 1));
+      return index > 0;
+    });
+    return () => subscription.remove();
+  }, [index]);
 
   function goOn() {
     const problem = gives.includes('goals') && problemWithAnswers(answers, moment());

@@ -3,6 +3,7 @@ import { runsText } from '@platespeak/rules/setText';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet, Text, View } from 'react-native';
+import { useOpenWorkout } from '#src/features/workouts/index.js';
 import {
   BackHeader,
   Card,
@@ -59,10 +60,12 @@ function Overview({ lift, weightUnit }) {
   );
 }
 
-export function LiftScreen({ navigation, route }) {
+export function LiftScreen({ route }) {
   const today = useToday();
   const { weightUnit } = useProfile();
-  const lift = useStoreStateWhileFocused().logbook.lift(route.params.name);
+  const openWorkout = useOpenWorkout();
+  const { logbook } = useStoreStateWhileFocused();
+  const lift = logbook.lift(route.params.name);
 
   return (
     <Screen scrolls={false} header={<BackHeader title={route.params.name} />}>
@@ -75,7 +78,7 @@ export function LiftScreen({ navigation, route }) {
             iconColor={colors.record}
             title={`${dayText(localDay, today)}${sets.some((set) => set.isPR) ? ' · Record' : ''}`}
             detail={runsText(sets, weightUnit)}
-            onPress={() => navigation.navigate('PastWorkout', { workoutId })}
+            onPress={() => openWorkout(logbook.workout(workoutId))}
           />
         )}
         ListHeaderComponent={lift && <Overview lift={lift} weightUnit={weightUnit} />}

@@ -1,14 +1,14 @@
 import { plural } from '@platespeak/rules/setText';
 import { completedSetsOf, volumeOf } from '@platespeak/rules/workouts';
-import { useNavigation } from '@react-navigation/native';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { ListRow } from '#src/shared/components/index.js';
 import { useProfile } from '#src/shared/state/index.js';
 import { colors } from '#src/shared/theme/index.js';
 import { wholeText } from '#src/shared/utils/format.js';
+import { useOpenWorkout } from '../hooks/useOpenWorkout.js';
 
 export function WorkoutRow({ workout }) {
-  const navigation = useNavigation();
+  const openWorkout = useOpenWorkout();
   const { weightUnit } = useProfile();
   const sets = completedSetsOf(workout);
   const volume = volumeOf(workout, weightUnit);
@@ -28,9 +28,7 @@ export function WorkoutRow({ workout }) {
       iconColor={colors.accent}
       title={workout.name}
       detail={facts.filter(Boolean).join(' · ')}
-      onPress={() =>
-        navigation.navigate(isActive ? 'Session' : 'PastWorkout', { workoutId: workout.id })
-      }
+      onPress={() => openWorkout(workout)}
     />
   );
 }

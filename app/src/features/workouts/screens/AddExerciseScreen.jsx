@@ -27,19 +27,18 @@ export function AddExerciseScreen({ navigation, route }) {
     query.trim() !== '' && !found.some((name) => exerciseKey(name) === exerciseKey(query));
   const names = isNewName ? [...found, query.trim()] : found;
 
-  /** It comes with as many planned sets as last time. */
+  /** In a workout under way, it comes with as many planned sets as last time. */
+  function recordsFor(name) {
+    const workout = logbook.workout(route.params.workoutId);
+    const lastTime = logbook.lift(name)?.sessions.at(-1).sets ?? [];
+    const sets = lastTime.filter((set) => !set.warmup).length || 1;
+    const plan = { exercises: [{ ...blankLine(logbook.profile().weightUnit), name, sets }] };
+    const [exercise, ...planned] = recordsForPlan(plan, { workout, logbook, moment: moment() });
+    return workout.status === 'active' ? [exercise, ...planned] : [exercise];
+  }
+
   async function add(name) {
-    const lastTime = logbook
-      .lift(name)
-      ?.sessions.at(-1)
-      .sets.filter((set) => !set.warmup);
-    const line = { ...blankLine(logbook.profile().weightUnit), name, sets: lastTime?.length || 1 };
-    const context = () => ({
-      workout: logbook.workout(route.params.workoutId),
-      logbook,
-      moment: moment(),
-    });
-    if (await save(() => recordsForPlan({ exercises: [line] }, context()))) navigation.goBack();
+    if (await save(() => recordsFor(name))) navigation.goBack();
   }
 
   function detailOf(name) {

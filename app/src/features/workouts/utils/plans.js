@@ -34,7 +34,10 @@ export function setsOfLines(lines) {
 
 export function planOf(workout) {
   const linesOf = ({ sets, note }) =>
-    linesOfSets(sets).map((line, index) => ({ ...line, note: index === 0 ? note : null }));
+    linesOfSets(sets).map(({ rpe, ...line }, index) => ({
+      ...line,
+      note: index === 0 ? note : null,
+    }));
   return {
     name: fitText(workout.name, TEMPLATE_NAME_LIMIT),
     exercises: workout.exercises.flatMap(linesOf),
