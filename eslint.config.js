@@ -111,6 +111,6 @@ export default [
   },
   {
     files: ['test/{app,acceptance,device,support}/**'],
-    languageOptions: { globals: globals.jest },
+    languageOptions: { globals: { ...globals.jest, outsideJest: 'readonly' } },
   },
 ];

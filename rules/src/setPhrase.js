@@ -40,9 +40,20 @@ export function readSetPhrase(text, { unit = 'kg', lastSet = null, ownExercises 
   return sets.length <= MOST_SETS_IN_PHRASE ? sets : null;
 }
 
-/** Whether words that could not be read are about lifting at all, rather than about food. */
+function hasToken(text, isWanted) {
+  return readTokens(text.slice(0, TRANSCRIPT_LIMIT), { unit: 'kg' }).some(isWanted);
+}
+
+/** Whether words that could not be read are about lifting, rather than about food. */
 export function soundsLikeASet(text) {
-  const tokens = readTokens(text.slice(0, TRANSCRIPT_LIMIT), { unit: 'kg' });
   const namesALift = ({ listed, said }) => listed && listed.kind !== 'cardio' && said.length <= 2;
-  return tokens.some((token) => isOneOf(token, 'setCount|repCount|rpe') || namesALift(token));
+  return hasToken(text, (token) => isOneOf(token, 'setCount|repCount|rpe') || namesALift(token));
+}
+
+/** Whether the words have any number in them, or refer back to the last set. */
+export function couldHoldASet(text) {
+  return hasToken(
+    text,
+    (token) => token.value !== undefined || isOneOf(token, 'clock|same|sameWeight|sameReps'),
+  );
 }

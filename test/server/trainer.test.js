@@ -53,7 +53,7 @@ for (const silence of ['', 'you', 'Thank you for watching!']) {
 
 test('sets that the model read outside the limits are refunded', async () => {
   answerWith('readWorkout', { sets: [{ ...CANNED_ANSWERS.readWorkout.sets[0], reps: 250 }] });
-  await assertNotUnderstood(await post('workout', spoken('lots of squats')));
+  await assertNotUnderstood(await post('workout', spoken('250 squats')));
 });
 
 test('an item of 9,000 kcal is refunded', async () => {
@@ -94,3 +94,34 @@ test("a board's shorthand joins our exercise list", async () => {
     ['Double-Under', 'Toes-to-Bar'],
   );
 });
+
+test('words with no number in them never become a set', async () => {
+  await assertNotUnderstood(await post('workout', spoken('what a lovely day')));
+});
+
+test('advice with sets or weights of its own is not read aloud', async () => {
+  answerWith('readWorkout', {
+    advice: { formTip: 'Nice 3 sets at 90 kg.', restSeconds: 61, motivation: 'Go on.' },
+  });
+  assert.equal(
+    (await post('workout', spoken('10 dips'))).reply,
+    'Dip, 10 reps. Rest 1 minute. Go on.',
+  );
+});
+
+test('a meal stays on today unless the words name another day', async () => {
+  answerWith('estimateMeal', { daysAgo: 2 });
+  assert.equal((await post('meal', spoken('a banana'))).meal.daysAgo, 0);
+});
+
+for (const [words, figures] of [
+  ['a bar, 210 calories, 20 grams of protein', [210, 20]],
+  ['two bars, 210 calories each', [140, 12]],
+  ['30 grams of protein powder', [140, 12]],
+]) {
+  test(`over a model's 140 kcal and 12 g, "${words}" gives ${figures.join(' and ')}`, async () => {
+    answerWith('estimateMeal', withOneItem());
+    const [{ kcal, proteinG }] = (await post('meal', spoken(words))).meal.items;
+    assert.deepEqual([kcal, proteinG], figures);
+  });
+}

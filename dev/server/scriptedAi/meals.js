@@ -1,3 +1,4 @@
+import { statedFigures } from '@platespeak/rules/mealPhrase';
 import { MEAL_TYPES, scaleItem } from '@platespeak/rules/meals';
 import { FOODS } from './foods.js';
 
@@ -27,7 +28,6 @@ const GRAMS_IN = {
   tsp: 5,
 };
 const PORTIONS = 'slice|piece|cup|bowl|glass|glasse|scoop|serving|can|handful|plate';
-const STATED = { kcal: 'k?cal', proteinG: 'protein', carbsG: 'carb', fatG: 'fat' };
 
 const NUMBER = '\\d+(?:\\.\\d+)?';
 const AMOUNT = new RegExp(
@@ -47,14 +47,6 @@ function portionOf(said, food, wordsBefore) {
     ...scaleItem(per100g, grams / 100),
     quantity: `${count} ${unit ? amount.match(/[a-z]+$/) : ''}`.trim(),
   };
-}
-
-function statedFigures(wordsAfter) {
-  const stated = Object.entries(STATED).flatMap(([nutrient, word]) => {
-    const match = new RegExp(`(${NUMBER}) ?(?:g |grams? )?(?:of )?${word}`).exec(wordsAfter);
-    return match ? [[nutrient, Number(match[1])]] : [];
-  });
-  return Object.fromEntries(stated);
 }
 
 function itemsIn(text) {

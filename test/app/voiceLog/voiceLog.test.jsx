@@ -71,9 +71,9 @@ test('words that the reader is unsure of are read by the model', async () => {
 test('words that nobody understood stay in the field', async () => {
   const phone = await openApp();
   server.aiClient.answerWith('readWorkout', { understood: false });
-  await say(phone, 'squat something');
+  await say(phone, 'squat 3 somethings');
   await see("Couldn't understand, try again or type it");
-  expect(screen.getByDisplayValue('squat something')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('squat 3 somethings')).toBeOnTheScreen();
 });
 
 test('a retry after a lost answer is charged once', async () => {

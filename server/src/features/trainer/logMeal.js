@@ -1,5 +1,6 @@
 import { localTimeOf } from '@platespeak/rules/days';
 import { NAME_LIMIT, NOTE_LIMIT, optional } from '@platespeak/rules/fields';
+import { namesADay, namesAMealType, statedFigures } from '@platespeak/rules/mealPhrase';
 import { estimateMayBeOff, MEAL_TYPES, mealTypeAt } from '@platespeak/rules/meals';
 import { mealItemsSchema } from '@platespeak/rules/recordSchemas';
 import { z } from 'zod';
@@ -19,11 +20,21 @@ export async function logMeal({ aiClient, clock }, { body, signal }) {
   const answer = await aiClient.estimateMeal({ transcript, knownItems: body.knownItems }, signal);
   const estimate = checkedAnswer(answerSchema, answer);
 
+  const saidType = namesAMealType(transcript) ? estimate.mealType : null;
+  // With several items, only the model can tell which of them a stated figure belongs to.
+  const stated = estimate.items.length === 1 ? statedFigures(transcript) : {};
+  const items = checkedAnswer(
+    mealItemsSchema,
+    estimate.items.map((item) => ({ ...item, ...stated })),
+  );
+
   const meal = {
     ...estimate,
-    name: estimate.name || estimate.items[0].name,
-    mealType: estimate.mealType ?? mealTypeAt(body.localTime ?? localTimeOf(clock.now(), 'UTC')),
-    mayBeOff: estimateMayBeOff(estimate.items),
+    name: estimate.name || items[0].name,
+    mealType: saidType ?? mealTypeAt(body.localTime ?? localTimeOf(clock.now(), 'UTC')),
+    daysAgo: namesADay(transcript) ? estimate.daysAgo : 0,
+    items,
+    mayBeOff: estimateMayBeOff(items),
   };
   return { transcript, meal };
 }
