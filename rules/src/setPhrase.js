@@ -18,6 +18,8 @@ export { spokenSetSchema } from './setPhrase/plausibility.js';
 
 export const MOST_SETS_IN_PHRASE = 100;
 
+const ALSO_IN_MEALS = ['dip', 'crunch', 'press', 'run', 'walk'];
+
 const readTokens = inOrder(splitWords, tagWords, readNumbers, readMeasures, joinNames);
 
 /**
@@ -46,8 +48,9 @@ function hasToken(text, isWanted) {
 
 /** Whether words that could not be read are about lifting, rather than about food. */
 export function soundsLikeASet(text) {
-  const namesALift = ({ listed, said }) => listed && listed.kind !== 'cardio' && said.length <= 2;
-  return hasToken(text, (token) => isOneOf(token, 'setCount|repCount|rpe') || namesALift(token));
+  const namesALift = ({ listed, said }) =>
+    listed && said.length <= 2 && !said.some((word) => ALSO_IN_MEALS.includes(word));
+  return /\b(sets?|reps?|rpe)\b/i.test(text) || hasToken(text, namesALift);
 }
 
 /** Whether the words have any number in them, or refer back to the last set. */

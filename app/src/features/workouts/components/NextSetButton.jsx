@@ -3,12 +3,12 @@ import { setText } from '@platespeak/rules/setText';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { Button } from '#src/shared/components/index.js';
 import { useProfile } from '#src/shared/state/index.js';
 import { useLogSets } from '../hooks/useLogSets.js';
 import { lastSetOf, nextPlannedSet } from '../utils/liftContext.js';
+import { AddExerciseButton } from './AddExerciseButton.jsx';
 
 /** The one fixed button of a workout: the next planned set, or the last one again, in one touch. */
 export function NextSetButton({ workout }) {
@@ -48,11 +48,5 @@ export function NextSetButton({ workout }) {
       />
     );
   }
-  return (
-    <Button
-      icon={Plus}
-      label="Add exercise"
-      onPress={() => navigation.navigate('AddExercise', { workoutId: workout.id })}
-    />
-  );
+  return <AddExerciseButton isMain workoutId={workout.id} />;
 }

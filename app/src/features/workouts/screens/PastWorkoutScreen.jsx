@@ -1,6 +1,5 @@
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { StyleSheet, View } from 'react-native';
 import { HealthSyncFailure } from '#src/features/health/index.js';
@@ -8,6 +7,7 @@ import { BackHeader, Button, IconButton, Screen } from '#src/shared/components/i
 import { useLogbook, useToday } from '#src/shared/state/index.js';
 import { layout, space } from '#src/shared/theme/index.js';
 import { dayText } from '#src/shared/utils/format.js';
+import { AddExerciseButton } from '../components/AddExerciseButton.jsx';
 import { ExerciseList } from '../components/ExerciseList.jsx';
 import { WorkoutFigures } from '../components/WorkoutFigures.jsx';
 import { useCloseWhenGone } from '../hooks/useCloseWhenGone.js';
@@ -45,13 +45,7 @@ export function PastWorkoutScreen({ navigation, route }) {
   );
   const actions = (
     <View style={[layout.stack, styles.block]}>
-      <Button
-        compact
-        variant="secondary"
-        icon={Plus}
-        label="Add exercise"
-        onPress={() => navigation.navigate('AddExercise', { workoutId })}
-      />
+      <AddExerciseButton workoutId={workoutId} />
       <Button
         compact
         variant="secondary"

@@ -2,13 +2,13 @@ import { plural } from '@platespeak/rules/setText';
 import { completedSetsOf, setsOf } from '@platespeak/rules/workouts';
 import { useNavigation } from '@react-navigation/native';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BackHeader, Button, EmptyState, Screen } from '#src/shared/components/index.js';
 import { useLogbook, useServices } from '#src/shared/state/index.js';
 import { layout, space } from '#src/shared/theme/index.js';
 import { askToConfirm } from '#src/shared/utils/dialogs.js';
+import { AddExerciseButton } from '../components/AddExerciseButton.jsx';
 import { Elapsed } from '../components/Elapsed.jsx';
 import { ExerciseList } from '../components/ExerciseList.jsx';
 import { NextSetButton } from '../components/NextSetButton.jsx';
@@ -78,13 +78,7 @@ export function SessionScreen({ mic, handsFree }) {
           message="Say or type a set, like “squat 3 sets of 5 at 100”, or add an exercise."
         />
       ) : (
-        <Button
-          compact
-          variant="secondary"
-          icon={Plus}
-          label="Add exercise"
-          onPress={() => navigation.navigate('AddExercise', { workoutId })}
-        />
+        <AddExerciseButton workoutId={workoutId} />
       )}
       <Button
         compact
