@@ -9,7 +9,7 @@ import { mealRecords } from './eating.js';
 import { ROUTINES, SETS_PER_LIFT, workoutRecords } from './training.js';
 
 /** The same seed gives the same numbers and ids. */
-export function seededRandom(seed) {
+function seededRandom(seed) {
   let count = 0;
   const hex = () =>
     createHash('sha1')

@@ -3,7 +3,7 @@ import { sumOf } from './numbers.js';
 import { isAssisted } from './personalRecords.js';
 import { convertWeight } from './weights.js';
 
-export const IDLE_LIMIT_MS = 6 * 60 * 60 * 1000;
+const IDLE_LIMIT_MS = 6 * 60 * 60 * 1000;
 
 export function setsOf(workout) {
   return workout.exercises.flatMap((exercise) => exercise.sets);
@@ -20,7 +20,7 @@ export function volumeOf(workout, unit) {
 }
 
 /** The timestamp of the last completed set, or of the start. */
-export function lastActivityOf(workout) {
+function lastActivityOf(workout) {
   return completedSetsOf(workout).reduce(
     (latest, set) => (set.completedAt > latest ? set.completedAt : latest),
     workout.startedAt,

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 
 /** Runs SQL on a connection of its own, and gives the rows. */
-export async function queryAt(connectionString, text, values) {
+async function queryAt(connectionString, text, values) {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
   await client.connect();
   try {
@@ -12,7 +12,7 @@ export async function queryAt(connectionString, text, values) {
   }
 }
 
-export function databaseServerUrl() {
+function databaseServerUrl() {
   if (!process.env.DATABASE_URL) throw new Error('DATABASE_URL is not set');
   return process.env.DATABASE_URL;
 }

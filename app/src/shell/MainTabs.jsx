@@ -66,6 +66,7 @@ export function MainTabs() {
 
 const styles = StyleSheet.create({
   label: {
+    fontFamily: 'System',
     fontSize: 11,
     fontWeight: '600',
     letterSpacing: -0.2,

@@ -4,7 +4,7 @@ import { isTimed } from './shorthand.js';
 
 /** A number with nothing to say what it is cannot be more sets, or more reps, than these. */
 const MOST_SETS = 10;
-export const MOST_REPS = 30;
+const MOST_REPS = 30;
 
 const EFFORT = 'repCount|seconds|meters';
 const MEASURE = `setCount|weight|rpe|${EFFORT}`;

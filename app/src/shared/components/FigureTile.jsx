@@ -6,7 +6,7 @@ import { Figure } from './Figure.jsx';
 export function FigureTile({ label, ...figure }) {
   return (
     <View accessible style={[cards.row, styles.tile]}>
-      <Figure size={20} {...figure} />
+      <Figure size={20} style={styles.figure} {...figure} />
       <Text style={[text.label, styles.label]}>{label}</Text>
     </View>
   );
@@ -20,5 +20,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingVertical: 12,
   },
+  figure: { textAlign: 'center' },
   label: { fontSize: 11, letterSpacing: 0.8, textAlign: 'center' },
 });

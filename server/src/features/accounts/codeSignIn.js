@@ -4,9 +4,9 @@ import { toTimestamp } from '@platespeak/rules/days';
 import { ApiError } from '../../ApiError.js';
 import { startSession } from './sessions.js';
 
-export const CODE_MINUTES = 10;
-export const GUESSES_PER_CODE = 5;
-export const CODES_PER_HOUR = 5;
+const CODE_MINUTES = 10;
+const GUESSES_PER_CODE = 5;
+const CODES_PER_HOUR = 5;
 
 const MINUTE_MS = 60_000;
 

@@ -6,7 +6,7 @@ import { giveSignupGift } from '../credits/addCredits.js';
 const DAY_MS = 86_400_000;
 
 /** A token ends after this long without use. */
-export const TOKEN_LIFETIME_MS = 180 * DAY_MS;
+const TOKEN_LIFETIME_MS = 180 * DAY_MS;
 
 const hashOf = (token) => createHash('sha256').update(token).digest('hex');
 

@@ -7,7 +7,7 @@ import { ApiError } from '../../ApiError.js';
 export const AI_DEADLINE_MS = 17_000;
 
 /** A request that is still in flight this long after its debit has lost its process. */
-export const ABANDONED_AFTER_MS = 30_000;
+const ABANDONED_AFTER_MS = 30_000;
 
 /** Gives the earlier request with this id, or null after debiting for a new one. */
 function debitOnce({ store, clock }, { userId, requestId, reason }) {

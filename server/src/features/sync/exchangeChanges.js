@@ -1,7 +1,7 @@
 import { recordKey, recordSchema } from '@platespeak/rules/recordSchemas';
 
 /** A page ends at whichever limit it meets first. */
-export const PAGE_LIMITS = { count: 2000, bytes: 1024 * 1024 };
+const PAGE_LIMITS = { count: 2000, bytes: 1024 * 1024 };
 
 /** Keeps the newest valid change to each record. A bad change is rejected alone. */
 function checkChanges(changes) {

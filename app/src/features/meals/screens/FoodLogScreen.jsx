@@ -9,6 +9,7 @@ import {
   Button,
   DayStepper,
   EmptyState,
+  IconButton,
   Screen,
   Section,
 } from '#src/shared/components/index.js';
@@ -47,9 +48,7 @@ export function FoodLogScreen({ navigation }) {
   const meals = logbook.mealsOn(day);
 
   const addByHand = (
-    <Button
-      compact
-      variant="quiet"
+    <IconButton
       icon={Plus}
       label="Add by hand"
       onPress={() => navigation.navigate('EditMeal', { day })}

@@ -17,6 +17,7 @@ export function LiftRow({ lift, today, unit }) {
     <ListRow
       title={lift.name}
       detail={lines}
+      trailing={null}
       onPress={() => navigation.navigate('Lift', { name: lift.name })}
     />
   );

@@ -11,7 +11,7 @@ export function HandsFreeSwitch() {
   const isOnline = useIsOnline();
   const { isOn, words, switchTo } = useHandsFree();
   const whileOff = isOnline ? 'Log sets with no touches' : NEEDS_CONNECTION;
-  const whileOn = words ? `Mic is open: “${words}”` : 'Mic is open. Say a set, or “done”.';
+  const whileOn = words ? `Mic is open: “${words}”` : 'Mic is open. Say a set.';
 
   return (
     <Toggle

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet, Text, View } from 'react-native';
-import { Pill, SwipeToDelete, Touchable } from '#src/shared/components/index.js';
+import { SwipeToDelete, Touchable } from '#src/shared/components/index.js';
 import { useSave } from '#src/shared/hooks/index.js';
 import { useProfile } from '#src/shared/state/index.js';
 import { cards, colors, layout, space, text, TOUCH_SIZE } from '#src/shared/theme/index.js';
@@ -66,7 +66,12 @@ export function SetRow({ set, number, lastTime, isInSession, onStep }) {
                 <Text style={[text.figure, !set.completedAt && styles.planned]}>{numbers}</Text>
                 {remarks.length > 0 && <Text style={text.caption}>{remarks.join(' · ')}</Text>}
               </View>
-              {set.isPR && <Pill icon={Trophy} label="Record" color={colors.record} />}
+              {set.isPR && (
+                <View style={styles.record}>
+                  <Trophy color={colors.record} size={18} />
+                  <Text style={[text.caption, styles.recordWord]}>Record</Text>
+                </View>
+              )}
             </DraggableRow>
             {isInSession && <Tick set={set} label={name} />}
           </View>
@@ -81,6 +86,8 @@ const styles = StyleSheet.create({
   row: { paddingLeft: space.sm, paddingRight: 6 },
   numbers: { flex: 1, minHeight: 56, paddingVertical: space.xs },
   number: { minWidth: 24, color: colors.quiet, fontSize: 14, textAlign: 'center' },
+  record: { alignItems: 'center' },
+  recordWord: { color: colors.record, fontWeight: '700' },
   planned: { color: colors.secondary },
   tick: {
     width: 52,

@@ -1,7 +1,7 @@
 import { CREDIT_COSTS } from '@platespeak/rules/credits';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { BalanceButton } from '#src/features/credits/index.js';
 import {
   BackHeader,
@@ -14,7 +14,7 @@ import {
 import { NEEDS_CONNECTION } from '#src/shared/copy/labels.js';
 import { useIsOnline } from '#src/shared/hooks/index.js';
 import { useServices } from '#src/shared/state/index.js';
-import { colors, radius } from '#src/shared/theme/index.js';
+import { colors, layout, radius } from '#src/shared/theme/index.js';
 import { showError } from '#src/shared/utils/toasts.js';
 import { useBoardScan } from '../hooks/useBoardScan.js';
 
@@ -75,7 +75,10 @@ export function PhotoScanScreen({ navigation }) {
   );
 
   return (
-    <Screen header={<BackHeader title="Photo Scan" action={<BalanceButton />} />} footer={footer}>
+    <Screen header={<BackHeader title="Photo Scan" />} footer={footer}>
+      <View style={layout.row}>
+        <BalanceButton />
+      </View>
       {!isOnline && <Notice tone="offline" title={NEEDS_CONNECTION} />}
       {state === 'denied' && (
         <Notice message="Camera access is off. You can allow it in your phone's settings." />

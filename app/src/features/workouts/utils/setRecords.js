@@ -12,7 +12,7 @@ const NAMES_BY_TIME = [
   ['24:00', 'Evening workout'],
 ];
 
-export const orderAfter = (siblings) => (siblings.at(-1)?.order ?? -1) + 1;
+const orderAfter = (siblings) => (siblings.at(-1)?.order ?? -1) + 1;
 
 export function newWorkout(moment, { name, source, templateId = null }) {
   return {
