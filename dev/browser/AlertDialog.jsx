@@ -1,5 +1,5 @@
 import { Button, Card } from '@platespeak/app/src/shared/components/index.js';
-import { text } from '@platespeak/rules/fields';
+import { text } from '@platespeak/app/src/shared/theme/index.js';
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { createSignal } from '../standIns/signal.js';

@@ -89,6 +89,9 @@ describe('what recognizers do to speech', () =>
   table(`
     bench 2:25 for 5 => Bench Press 1: 225 lb × 5
     squat 275 4 3 => Squat 1: 275 lb × 3
+    face pools 40 for 15 => Face Pull 1: 40 lb × 15
+    Squat to 45 for 10, than 9. => Squat 1: 245 lb × 10; Squat 1: 245 lb × 9
+    bench £135 for 8, RPA 7 => Bench Press 1: 135 lb × 8 @7
     squat 1 35 for 10 => Squat 1: 135 lb × 10
     bench for sets of ate at 135 => Bench Press 4: 135 lb × 8
     dead lift 315 pounds to wraps => Deadlift 1: 315 lb × 2`));
@@ -111,6 +114,7 @@ describe('names that are not on the list', () =>
   table(`
     tempo squat 185 for 5 => Tempo Squat 1: 185 lb × 5
     cossack squat 3x8 at 25 => Cossack Squat 3: 25 lb × 8
+    log press 3x5 at 135 => Log Press 3: 135 lb × 5
     tickets 40 for 2 => null`));
 
 describe('what it must not guess', () =>

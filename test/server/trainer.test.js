@@ -40,6 +40,11 @@ test("a missing unit and the persona are the profile's", async () => {
   assert.deepEqual([sets[0].unit, server.aiClient.calls[0].input.persona], ['lb', 'tough']);
 });
 
+test("the user's exercises are hints for the transcription", async () => {
+  await post('workout', spoken(undefined, { audio: AUDIO, ownExercises: ['Zercher Squat'] }));
+  assert.deepEqual(server.aiClient.calls[0].input.hints, ['Zercher Squat']);
+});
+
 test('a recording is transcribed first', async () => {
   assert.equal((await post('workout', spoken(undefined, { audio: AUDIO }))).sets.length, 3);
 });

@@ -123,7 +123,7 @@ export const OTHER = [
   ['Reverse Lunge'],
   ['Split Squat'],
   ['Step-Up'],
-  ['Calf Raise', 'calf, calves'],
+  ['Calf Raise', 'calf, calves, half raise'],
   ['Tibialis Raise', 'tib raise'],
   ['Wall Ball'],
   ['Medicine Ball Slam', 'ball slam, med ball slam'],

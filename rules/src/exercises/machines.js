@@ -39,7 +39,7 @@ export const MACHINE = [
   ['Hip Abduction', 'abductor, hip abductor, abduction'],
   ['Hip Adduction', 'adductor, hip adductor, adduction'],
   ['Machine Hip Thrust'],
-  ['Chest Press', '', 'seated'],
+  ['Chest Press', 'just press', 'seated'],
   ['Incline Chest Press'],
   ['Iso-Lateral Chest Press'],
   ['Pec Deck', 'butterfly, butterfly pec deck, peck deck'],

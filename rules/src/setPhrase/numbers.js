@@ -7,11 +7,23 @@ const isTens = ({ value }) => value >= 20 && value <= 90 && value % 10 === 0;
 
 const COUNTED = 'sets|set|reps|second|minute|hour|meter|km|mile|yard|foot|plate';
 
+const followsName = (before) => before(before(1).tag === ',' ? 2 : 1).tag === 'word';
+
 const soundAlikes = stageOf([
   ['a', (_, { after }) => isOneOf(after(1), `${COUNTED}|hundred`) && n(1)],
   ['a', (_, { after }) => !isOneOf(after(1), 'half|quarter') && []],
   // Beside another number, "to" makes a range: "8 to 10".
   ['to', (_, { before, after }) => before(1).tag !== 'n' && after(1).tag !== 'n' && n(2)],
+  // "Squat to 45 for 10" is 245.
+  [
+    'to',
+    (_, { before, after, unit }) =>
+      unit === 'lb' &&
+      followsName(before) &&
+      after(1).value < 100 &&
+      after(1).value % 5 === 0 &&
+      n(2),
+  ],
   ['for', (_, { after }) => isOneOf(after(1), 'sets|reps|plate|x') && n(4)],
   ['for', (_, { before, after }) => isOneOf(before(1), 'for|of|x') && after(1).tag !== 'n' && n(4)],
   ['oh', (_, { before }) => before(1).tag !== 'n' && []],

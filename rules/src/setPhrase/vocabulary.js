@@ -32,7 +32,7 @@ export const MEANINGS = {
   of: list('of | off'),
   and: ['and'],
   ',': [...list(', | . | ; | / | - | – | — | ! | but'), '\n', '|'],
-  then: list(`then | and then | followed by | after that | dropped to | drop to | down to | up to |
+  then: list(`then | than | and then | followed by | after that | dropped to | drop to | down to | up to |
     went up to | went down to | worked up to | dropped down to | bumped it to | bumped up to | →`),
   ordinal: [
     ...ORDINALS.map((ordinal) => `${ordinal} set`),
@@ -70,7 +70,9 @@ export const MEANINGS = {
   '100 s': ['hundreds'],
   'five s': ['fives'],
 
-  effort: list('rpe | r p e | rpe of | rp | effort | felt like | felt like a | felt like an'),
+  effort: list(
+    'rpe | r p e | rpe of | rp | rpa | rpd | rpi | effort | felt like | felt like a | felt like an',
+  ),
   reserve: list('rir | in reserve | in the tank | left in the tank'),
   warmup: list('warm up | warmup | warm ups | warmups | warmed up | warming up | warm up set | wu'),
   bodyweight: list('bodyweight | body weight | bw | no weight | unweighted | no added weight'),
@@ -119,7 +121,7 @@ export const NUMBER_WORDS = new Map([
 export const VARIANT_WORDS = new Set(
   list(`tempo | banded | band | chain | block | narrow | underhand | overhand | strict | kipping |
     negative | eccentric | elevated | heel | unilateral | supinated | behind | neck | beltless |
-    competition | comp | donkey | drag | alt | weighted | loaded`),
+    competition | comp | donkey | log | frog | axle | pike | belt | bear | dual | lean | drag | alt | weighted | loaded`),
 );
 
 /** Words of plans, questions and small talk. No exercise has one in its name. */

@@ -38,7 +38,12 @@ export async function logWorkout(services, { userId, body, signal }) {
   const { aiClient } = services;
   const { lastSet, ownExercises } = body;
   const { unit, persona } = await preferencesOf(services, userId, body);
-  const transcript = await wordsIn(body, { aiClient, topic: 'workout', signal });
+  const transcript = await wordsIn(body, {
+    aiClient,
+    topic: 'workout',
+    hints: ownExercises,
+    signal,
+  });
 
   // When the reader is sure, its numbers stand and the model writes only the trainer's words.
   const sureSets = readSetPhrase(transcript, { unit, lastSet, ownExercises });

@@ -19,8 +19,8 @@ export function spokenBody(shape) {
     );
 }
 
-export async function wordsIn({ transcript, audio }, { aiClient, topic, signal }) {
-  const words = audio ? await aiClient.transcribe({ audio, topic }, signal) : transcript;
+export async function wordsIn({ transcript, audio }, { aiClient, signal, ...about }) {
+  const words = audio ? await aiClient.transcribe({ audio, ...about }, signal) : transcript;
   if (isSilence(words)) throw new ApiError('not_understood');
   return fitText(words, TRANSCRIPT_LIMIT);
 }

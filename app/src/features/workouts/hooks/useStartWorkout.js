@@ -2,6 +2,7 @@ import { useMoment, useSave } from '#src/shared/hooks/index.js';
 import { useAccount } from '#src/shared/state/index.js';
 import { askToChoose } from '#src/shared/utils/dialogs.js';
 import { newWorkout, recordsForFinish, recordsForPlan } from '../utils/setRecords.js';
+import { useRest } from './useRest.js';
 
 const NO_PLAN = { exercises: [] };
 
@@ -21,6 +22,7 @@ export function useStartWorkout() {
   const { store } = useAccount();
   const { save } = useSave();
   const moment = useMoment();
+  const rest = useRest();
 
   return async function start(source, plan = NO_PLAN) {
     const [underWay] = store.getState().logbook.activeWorkouts();
@@ -38,6 +40,7 @@ export function useStartWorkout() {
         ...recordsForPlan(plan, { ...context, workout }),
       ];
     });
+    if (saved && choice === 'finish') rest.stop();
     return saved !== null;
   };
 }

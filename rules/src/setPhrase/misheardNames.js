@@ -1,0 +1,16 @@
+import { distance } from 'fastest-levenshtein';
+import { EXERCISE_WORDS, exerciseWithWords } from '../exercises.js';
+
+function soundsAlike(heard, word) {
+  const allowed = heard.length >= 4 && heard[0] === word[0] ? 2 : 1;
+  return heard.length >= 3 && distance(heard, word) <= allowed;
+}
+
+/** "Face pools" is the face pull: the one listed exercise that a change to the strange word gives. */
+export function exerciseMisheardAs(words, strangeWord) {
+  const candidates = [...EXERCISE_WORDS]
+    .filter((word) => soundsAlike(strangeWord, word) && !words.includes(word))
+    .map((word) => exerciseWithWords(words.with(words.indexOf(strangeWord), word)));
+  const [found, ...others] = new Set(candidates.filter(Boolean));
+  return others.length === 0 ? found : null;
+}
