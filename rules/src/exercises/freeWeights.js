@@ -111,6 +111,7 @@ export const OTHER = [
   ['T-Bar Row', 't bar'],
   ['Meadows Row'],
   ['Landmine Press'],
+  ['Log Press'],
   ['EZ Bar Curl', 'ez curl, easy bar curl, easy curl', 'bicep'],
   ['Preacher Curl', 'preacher', 'barbell ez-bar'],
   ['Reverse Curl', '', 'barbell grip'],

@@ -19,6 +19,7 @@ const SPELLINGS = new Map(
     facepull: 'face pull',
     flie: 'fly',
     flye: 'fly',
+    inclined: 'incline',
     kickback: 'kick back',
     legpress: 'leg press',
     one: 'single',

@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { EXERCISE_WORDS, exerciseWithWords } from '../exercises.js';
+import { nameWords } from '../exercises/nameWords.js';
 
 function soundsAlike(heard, word) {
   const allowed = heard.length >= 4 && heard[0] === word[0] ? 2 : 1;
@@ -13,4 +14,13 @@ export function exerciseMisheardAs(words, strangeWord) {
     .map((word) => exerciseWithWords(words.with(words.indexOf(strangeWord), word)));
   const [found, ...others] = new Set(candidates.filter(Boolean));
   return others.length === 0 ? found : null;
+}
+
+/** "Fump squat", from someone who does front squats, is more likely misheard than new. */
+export function resemblesOneOf(ownExercises, words, strangeWord) {
+  const matches = (word, index) =>
+    words[index] === strangeWord ? word[0] === strangeWord[0] : word === words[index];
+  return ownExercises
+    .map(nameWords)
+    .some((own) => own.length === words.length && own.every(matches));
 }

@@ -6,6 +6,7 @@ import { convertWeight } from '../weights.js';
 import { couldBeEffort } from './groups.js';
 
 const HEAVIEST_KG = { barbell: 505, dumbbell: 105, kettlebell: 100, bodyweight: 150, hold: 150 };
+const LIGHTEST_BAR_KG = 5;
 const LIGHTEST_UNNAMED = { barbell: 15, bodyweight: 5, hold: 5, cardio: Infinity };
 const MOST_UNNAMED_REPS = 50;
 const COUNTS_REPS = ['barbell', 'dumbbell', 'cable', 'machine'];
@@ -41,6 +42,8 @@ export function isPlausibleSet(set, { kind }) {
   if (set.reps !== null && (isTimeOrDistance || ['hold', 'cardio', 'carry'].includes(kind)))
     return false;
   if (isTimeOrDistance && COUNTS_REPS.includes(kind)) return false;
-  if (convertWeight(set.weight, set.unit, 'kg') > HEAVIEST_KG[kind]) return false;
+  const kilos = convertWeight(set.weight, set.unit, 'kg');
+  if (kilos > HEAVIEST_KG[kind] || (kind === 'barbell' && kilos > 0 && kilos < LIGHTEST_BAR_KG))
+    return false;
   return spokenSetSchema.safeParse(set).success;
 }

@@ -121,7 +121,7 @@ export const NUMBER_WORDS = new Map([
 export const VARIANT_WORDS = new Set(
   list(`tempo | banded | band | chain | block | narrow | underhand | overhand | strict | kipping |
     negative | eccentric | elevated | heel | unilateral | supinated | behind | neck | beltless |
-    competition | comp | donkey | log | frog | axle | pike | belt | bear | dual | lean | drag | alt | weighted | loaded`),
+    competition | comp | donkey | frog | axle | pike | belt | bear | dual | lean | drag | alt | weighted | loaded`),
 );
 
 /** Words of plans, questions and small talk. No exercise has one in its name. */

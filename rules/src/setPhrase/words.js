@@ -1,6 +1,7 @@
 // Stage 1: text becomes lowercase words, numbers and signs.
 const LIST_MARK = /^[ \t]*(\d{1,2}[.)](?= +\p{L})|[-*•])/gmu;
-const AS_MONEY = /£(\d+(\.\d+)?)/g;
+// "Two thirty-five pounds" may be written £235 or £2.35.
+const AS_MONEY = /£(\d+)(?:\.(\d\d))?(?![.\d]\d)/g;
 const PIECE = /\d+(:\d\d){1,2}|\d+([,-]\d+)+(?![.:]?\d)|\d*\.\d+|\d+|\p{L}+|\n| -(?=\d)|\S/gu;
 
 // "bwx8", "100kgx5" and "8xbw" have no space beside the x.
@@ -26,7 +27,7 @@ export function splitWords(text) {
     .toLowerCase()
     .replace(/['’]/g, '')
     .replace(LIST_MARK, '')
-    .replace(AS_MONEY, '$1 lb');
+    .replace(AS_MONEY, '$1$2 lb');
   const pieces = plain.replace(/(?<=\p{L})-(?=\p{L})|(?<=\d)-(?=\p{L})/gu, ' ').match(PIECE) ?? [];
   return pieces.flatMap((piece, index) => {
     if (/^\d,\d00$/.test(piece) && /^(m|meters?|metres?)$/.test(pieces[index + 1])) {
