@@ -92,6 +92,7 @@ describe('what recognizers do to speech', () =>
     face pools 40 for 15 => Face Pull 1: 40 lb × 15
     Squat to 45 for 10, than 9. => Squat 1: 245 lb × 10; Squat 1: 245 lb × 9
     bench £1.35 for 8, RPA 7 => Bench Press 1: 135 lb × 8 @7
+    Squat, 26548. => Squat 1: 265 lb × 8
     squat 1 35 for 10 => Squat 1: 135 lb × 10
     bench for sets of ate at 135 => Bench Press 4: 135 lb × 8
     dead lift 315 pounds to wraps => Deadlift 1: 315 lb × 2`));

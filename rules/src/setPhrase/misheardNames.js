@@ -17,10 +17,10 @@ export function exerciseMisheardAs(words, strangeWord) {
 }
 
 /** "Fump squat", from someone who does front squats, is more likely misheard than new. */
-export function resemblesOneOf(ownExercises, words, strangeWord) {
+export function ownExerciseLike(ownExercises, words, strangeWord) {
   const matches = (word, index) =>
     words[index] === strangeWord ? word[0] === strangeWord[0] : word === words[index];
-  return ownExercises
-    .map(nameWords)
-    .some((own) => own.length === words.length && own.every(matches));
+  return ownExercises.find(
+    (name) => nameWords(name).length === words.length && nameWords(name).every(matches),
+  );
 }

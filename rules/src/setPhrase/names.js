@@ -1,7 +1,7 @@
 // What the words that are not numbers or gym words name: `{ name, kind, isKnown }`, or null.
 import { EXERCISE_WORDS, exerciseWithWords, findExercise, needsWeight } from '../exercises.js';
 import { nameWords, signatureOf } from '../exercises/nameWords.js';
-import { exerciseMisheardAs, resemblesOneOf } from './misheardNames.js';
+import { exerciseMisheardAs, ownExerciseLike } from './misheardNames.js';
 import { EVERYDAY_WORDS, VARIANT_WORDS } from './vocabulary.js';
 
 const MOST_WORDS = 7;
@@ -68,8 +68,9 @@ function identify({ said, listed }, words, { lastSet, ownExercises }) {
   const strange = words.filter((word) => !isGymWord(word));
   if (strange.length === 1 && words.length > 1) {
     const meant = exerciseMisheardAs(words, strange[0]);
+    const rival = ownExerciseLike(ownExercises, words, strange[0]);
+    if (rival && rival !== meant?.name) return null;
     if (meant) return { name: meant.name, kind: meant.kind, isKnown: true };
-    if (resemblesOneOf(ownExercises, words, strange[0])) return null;
   }
 
   const isTalk = said.some((word) => EVERYDAY_WORDS.has(word));

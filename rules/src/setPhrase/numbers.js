@@ -83,8 +83,16 @@ const fractions = stageOf([
 const isMisheardFor = (four, { before, after }) =>
   four.value === 4 && !isOneOf(before(1), 'n|for|x|of') && !isOneOf(after(1), 'n|x');
 
-// Recognizers write "315 for 6" as "315 4 6".
+function runTogether([{ value }], { before, after }) {
+  const [, load, reps] = /^(\d{1,2}[05])\.?4([1-9]|1[0-5])$/.exec(value) ?? [];
+  const standsAlone =
+    !after(after(1).tag === ',' ? 2 : 1).tag && (!before(1).tag || followsName(before));
+  return load && standsAlone && [n(Number(load)), { tag: 'for' }, n(Number(reps))];
+}
+
+// Recognizers write "315 for 6" as "315 4 6", "31546" or "315.46".
 const misheardFor = stageOf([
+  ['n', runTogether],
   [
     'n n n',
     ([load, four, reps], around) =>
