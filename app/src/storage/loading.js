@@ -8,7 +8,7 @@ const RECENT_DAYS = 14;
 // Few enough that a touch is not kept waiting while they are parsed.
 const PAGES_PER_READ = 12;
 
-export function createLoading({ values, queue, cache, syncState, clock, index, show }) {
+export function createLoading({ values, queue, cache, syncState, clock, logbook, index, show }) {
   let hasFullHistory = false;
 
   const loadQueue = untilDone(async () => {
@@ -34,6 +34,8 @@ export function createLoading({ values, queue, cache, syncState, clock, index, s
     await load();
     while (cache.unread().length > 0) {
       index(await cache.read(cache.unread().slice(0, PAGES_PER_READ)));
+      // Records are settled a few pages at a time too, and not in one long pause at the end.
+      logbook.lifts();
     }
     hasFullHistory = true;
     show();

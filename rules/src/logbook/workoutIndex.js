@@ -28,12 +28,14 @@ export function createWorkoutIndex(get) {
     const sets = setsByExercise
       .list(exercise.id)
       .filter((set) => !set.deletedAt)
-      .map((set) => ({
-        ...set,
-        localDay: workout.localDay,
-        exercise: exercise.name,
-        isPR: lifts.isRecord(set),
-      }));
+      // A spread here makes every later read of a set several times slower in V8.
+      .map((set) =>
+        Object.assign({}, set, {
+          localDay: workout.localDay,
+          exercise: exercise.name,
+          isPR: lifts.isRecord(set),
+        }),
+      );
     if (exercise.deletedAt && !sets.some((set) => set.completedAt)) return null;
     return { ...exercise, localDay: workout.localDay, deletedAt: null, sets };
   }

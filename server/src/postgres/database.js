@@ -17,10 +17,18 @@ function throwUnavailable(cause) {
   throw new ApiError('unavailable', { cause });
 }
 
+// A named statement is planned once for each connection, and not at every call.
+const statementNames = new Map();
+
+function nameOf(text) {
+  if (!statementNames.has(text)) statementNames.set(text, `statement_${statementNames.size}`);
+  return statementNames.get(text);
+}
+
 function queryOn(client) {
   return async (text, values) => {
     try {
-      return (await client.query(text, values)).rows;
+      return (await client.query({ name: nameOf(text), text, values })).rows;
     } catch (error) {
       if (error instanceof pg.DatabaseError && !PASSING_FAULT.test(error.code)) throw error;
       return throwUnavailable(error);

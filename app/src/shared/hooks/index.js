@@ -1,5 +1,5 @@
 export { useClockValue } from './useClockValue.js';
-export { useDeviceValue } from './useDeviceValue.js';
+export { useDeviceValue, useDeviceValueSetter } from './useDeviceValue.js';
 export { useIsOnline } from './useIsOnline.js';
 export { useKeptQuery } from './useKeptQuery.js';
 export { useLeaveGuard } from './useLeaveGuard.js';

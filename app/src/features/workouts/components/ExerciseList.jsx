@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
@@ -32,7 +32,7 @@ function ExerciseHeading({ exercise, onStep }) {
   );
 }
 
-function AddSetButton({ exercise, workout }) {
+function AddSetButton({ exercise, endedAt }) {
   const navigation = useNavigation();
   const { weightUnit } = useProfile();
   const moment = useMoment();
@@ -40,7 +40,7 @@ function AddSetButton({ exercise, workout }) {
   function add() {
     const numbers = numbersOf(exercise.sets.at(-1) ?? blankLine(weightUnit));
     // In a finished workout, a new set is one that was lifted and not logged.
-    const more = { ...numbers, rpe: null, exercise: exercise.name, completedAt: workout.endedAt };
+    const more = { ...numbers, rpe: null, exercise: exercise.name, completedAt: endedAt };
     navigation.navigate('EditSet', { set: newSet(exercise, moment(), more) });
   }
 
@@ -56,6 +56,21 @@ function AddSetButton({ exercise, workout }) {
   );
 }
 
+// A set's row shows nothing of the other sets in its exercise.
+const contentOf = ({ row: { exercise, ...row }, endedAt }) =>
+  JSON.stringify([row, row.set ? null : exercise, endedAt]);
+
+/** A save rebuilds every row's data, so rows are compared by what they show. */
+const Row = memo(
+  function Row({ row: { kind, key, ...content }, endedAt, onStep }) {
+    const move = (step) => onStep({ key, step });
+    if (kind === 'exercise') return <ExerciseHeading {...content} onStep={move} />;
+    if (kind === 'addSet') return <AddSetButton {...content} endedAt={endedAt} />;
+    return <SetRow {...content} isInSession={endedAt === null} onStep={move} />;
+  },
+  (before, after) => contentOf(before) === contentOf(after),
+);
+
 export function ExerciseList({ workout, header, footer }) {
   const logbook = useLogbook();
   const { save } = useSave();
@@ -63,19 +78,19 @@ export function ExerciseList({ workout, header, footer }) {
   const [dragGesture] = useState(() => Gesture.Pan().activateAfterLongPress(DRAG_AFTER_MS + 20));
   const rows = rowsOf(workout, logbook);
 
-  function renderRow({ item: row }) {
-    const { kind, key, ...content } = row;
-    const onStep = (step) => save(changesAfterStep(step, row, workout));
-    if (kind === 'exercise') return <ExerciseHeading {...content} onStep={onStep} />;
-    if (kind === 'addSet') return <AddSetButton {...content} workout={workout} />;
-    return <SetRow {...content} isInSession={workout.status === 'active'} onStep={onStep} />;
-  }
+  const moveByStep = useCallback(
+    (move) => {
+      const current = logbook.workout(workout.id);
+      return save(changesAfterStep(move, rowsOf(current, logbook), current));
+    },
+    [logbook, save, workout.id],
+  );
 
   return (
     <ReorderableList
       data={rows}
       keyExtractor={(row) => row.key}
-      renderItem={renderRow}
+      renderItem={({ item }) => <Row row={item} endedAt={workout.endedAt} onStep={moveByStep} />}
       panGesture={dragGesture}
       initialNumToRender={20}
       keyboardShouldPersistTaps="handled"

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Button, Figure, Ring } from '#src/shared/components/index.js';
 import { useClockValue } from '#src/shared/hooks/index.js';
 import { cards, colors, layout, space, text } from '#src/shared/theme/index.js';
-import { secondsLeftOf, useRest } from '../hooks/useRest.js';
+import { secondsLeftOf, useCurrentRest, useRest } from '../hooks/useRest.js';
 
 const EXTRA_SECONDS = 30;
 
@@ -22,10 +22,11 @@ function Countdown({ rest }) {
 
 export function RestBar() {
   const rest = useRest();
-  if (!rest.current) return null;
+  const current = useCurrentRest();
+  if (!current) return null;
   return (
     <View style={[cards.row, layout.row, styles.bar]}>
-      <Countdown rest={rest.current} />
+      <Countdown rest={current} />
       <Button
         compact
         variant="secondary"

@@ -1,5 +1,5 @@
 import { findExercise } from '@platespeak/rules/exercises';
-import { useDeviceValue } from '#src/shared/hooks/index.js';
+import { useDeviceValue, useDeviceValueSetter } from '#src/shared/hooks/index.js';
 import { useServices } from '#src/shared/state/index.js';
 
 const USUAL_REST_SECONDS = { barbell: 150, other: 90, warmup: 60 };
@@ -10,11 +10,15 @@ function usualRestAfter({ exercise, warmup }) {
 }
 
 /** The rest is `{ setId, startedAt, seconds }` or null, and outlives a restart. */
+export function useCurrentRest() {
+  const [rest = null] = useDeviceValue('rest');
+  return rest;
+}
+
 export function useRest() {
   const { clock } = useServices();
-  const [current, setRest] = useDeviceValue('rest');
+  const setRest = useDeviceValueSetter('rest');
   return {
-    current: current ?? null,
     startAfter: (set) =>
       setRest({ setId: set.id, startedAt: clock.now(), seconds: usualRestAfter(set) }),
     // The trainer's answer may come after the lifter has moved on.

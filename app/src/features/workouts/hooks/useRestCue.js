@@ -5,7 +5,7 @@ import { useClockValue } from '#src/shared/hooks/index.js';
 import { useProfile, useServices } from '#src/shared/state/index.js';
 import { nextPlannedSet } from '../utils/liftContext.js';
 import { useActiveWorkout } from './useActiveWorkout.js';
-import { secondsLeftOf, useRest } from './useRest.js';
+import { secondsLeftOf, useCurrentRest, useRest } from './useRest.js';
 
 // A rest that ran out while the app was closed ends quietly.
 const LATEST_CUE_SECONDS = 15;
@@ -17,14 +17,15 @@ export function useRestCue() {
   const workout = useActiveWorkout();
   const { spokenReplies } = useProfile();
   const rest = useRest();
+  const current = useCurrentRest();
   const isOver = useClockValue(
-    () => rest.current !== null && secondsLeftOf(rest.current, clock.now()) <= 0,
+    () => current !== null && secondsLeftOf(current, clock.now()) <= 0,
     250,
   );
 
   const end = useEffectEvent(() => {
     rest.stop();
-    if (!workout || secondsLeftOf(rest.current, clock.now()) < -LATEST_CUE_SECONDS) return;
+    if (!workout || secondsLeftOf(current, clock.now()) < -LATEST_CUE_SECONDS) return;
     haptics.restOver();
     const next = nextPlannedSet(workout);
     const cue = next ? `Rest is over. Next: ${spokenSets([next])}` : 'Rest is over.';

@@ -34,7 +34,8 @@ function moveTo(position, row, workout) {
     .flatMap((record, order) => (record.order === order ? [] : { ...record, order }));
 }
 
-export function changesAfterStep(step, row, workout) {
+export function changesAfterStep({ key, step }, rows, workout) {
+  const row = rows.find((each) => each.key === key);
   return moveTo(siblingsOf(row, workout).indexOf(row.set ?? row.exercise) + step, row, workout);
 }
 
