@@ -23,6 +23,7 @@ function toApiError(error) {
 
 export function answerError(error, request, reply) {
   const { statusCode, code, message } = toApiError(error);
-  if (statusCode >= 500) request.log.error({ error: loggable(error) }, code);
+  if (statusCode >= 500)
+    request.log.error({ route: request.routeOptions.url, error: loggable(error) }, code);
   return reply.code(statusCode).send({ code, message });
 }

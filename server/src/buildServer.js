@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { answerError } from './answerError.js';
 import { ApiError } from './ApiError.js';
@@ -14,8 +13,11 @@ import { trainerRoutes } from './features/trainer/routes.js';
 // Routes that take records, audio or a photo set a larger limit of their own.
 const BODY_LIMIT = 16 * 1024;
 
+// Every answer is private JSON.
+const HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
+
 async function healthRoutes(app, { store }) {
-  app.get('/health', { config: { public: true }, logLevel: 'warn' }, async () => {
+  app.get('/health', { config: { public: true } }, async () => {
     await store.ping();
     return { status: 'ok' };
   });
@@ -25,6 +27,7 @@ async function healthRoutes(app, { store }) {
 export function buildServer(services, { logger, trustProxy, signInCallsPerIp } = {}) {
   const app = Fastify({
     logger,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy,
     bodyLimit: BODY_LIMIT,
     requestTimeout: 60_000,
@@ -36,7 +39,9 @@ export function buildServer(services, { logger, trustProxy, signInCallsPerIp } =
   app.setNotFoundHandler(async () => {
     throw new ApiError('not_found');
   });
-  app.register(helmet);
+  app.addHook('onRequest', async (request, reply) => {
+    reply.headers(HEADERS);
+  });
   app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   requireSignIn(app, services);
 

@@ -28,6 +28,15 @@ export async function createTestDatabase() {
     name,
     url: address.href,
     query: (text, values) => queryAt(address.href, text, values),
-    drop: () => queryAt(databaseServerUrl(), `DROP DATABASE ${name} WITH (FORCE)`),
+    // Not WITH (FORCE), which an ordinary role may not use while autovacuum is at work.
+    async drop() {
+      const ownConnections = 'pg_stat_activity WHERE datname = $1 AND usename = current_user';
+      await queryAt(
+        databaseServerUrl(),
+        `SELECT pg_terminate_backend(pid) FROM ${ownConnections}`,
+        [name],
+      );
+      await queryAt(databaseServerUrl(), `DROP DATABASE ${name}`);
+    },
   };
 }

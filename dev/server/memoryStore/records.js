@@ -16,7 +16,11 @@ export function records({ partOf }) {
         log.rows.delete(recordKey(record));
         log.rows.set(recordKey(record), { seq: log.lastSeq, record });
       }
-      return newer.map(({ type, id }) => ({ type, id }));
+      return newer.map(({ type, id }) => ({
+        type,
+        id,
+        seq: log.rows.get(recordKey({ type, id })).seq,
+      }));
     },
 
     async find(userId, keys) {

@@ -1,6 +1,6 @@
 export const records = (query) => ({
   /**
-   * Writes each record that is newer than its stored copy, and gives their `{ type, id }`.
+   * Writes each record that is newer than its stored copy, and gives their `{ type, id, seq }`.
    * No two may share a key. Raising the counter takes the user's lock until the write commits,
    * so a reader that has seen a number has seen every lower one.
    */
@@ -17,7 +17,7 @@ export const records = (query) => ({
          SET seq = excluded.seq, updated_at = excluded.updated_at,
              local_day = excluded.local_day, body = excluded.body
          WHERE excluded.updated_at > records.updated_at
-       RETURNING type, id`,
+       RETURNING type, id, seq`,
       [userId, JSON.stringify(changes), changes.length],
     );
   },

@@ -27,9 +27,14 @@ function without(records, others) {
 export async function exchangeChanges({ store }, userId, { cursor, changes }) {
   const { valid, rejected } = checkChanges(changes);
   const written = valid.length > 0 ? await store.records.putIfNewer(userId, valid) : [];
+  const lost = without(valid, written);
+
+  // The usual call: nothing else has changed since the cursor, so there is nothing to read.
+  if (lost.length === 0 && written[0]?.seq === cursor + 1) {
+    return { records: valid, cursor: cursor + written.length, hasMore: false, rejected };
+  }
 
   // The record that beat a change may lie before the cursor, where no page would bring it.
-  const lost = without(valid, written);
   const winners = lost.length > 0 ? await store.records.find(userId, lost) : [];
 
   const page = await store.records.pageAfter(userId, cursor, PAGE_LIMITS);

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { coachFacts } from '@platespeak/rules/coachFacts';
 import { localDayOf, toTimestamp } from '@platespeak/rules/days';
 import { fitText, goalTargets } from '@platespeak/rules/fields';
 import { CALORIE_FLOOR, withCarbs } from '@platespeak/rules/goals';
 import { z } from 'zod';
-import { readCoachLogbook } from './coachLogbook.js';
 import { checkedAnswer, namedPlanSchema, wordsUpTo } from './modelAnswers.js';
 import { wordsIn } from './spokenInput.js';
+import { readCoachFacts } from './storedFacts.js';
+import { preferencesOf } from './storedProfile.js';
 
 const REMEMBERED = { messages: 20, characters: 500 };
 
@@ -34,18 +34,18 @@ const answerSchema = z.object({
 /** Gives the user's message and the reply, which the caller stores along with the charge. */
 export async function coachReply({ store, aiClient, clock }, { userId, body, signal }) {
   const today = body.today ?? localDayOf(clock.now(), 'UTC');
-  const [message, logbook, earlier] = await Promise.all([
+  const [message, { persona }, facts, earlier] = await Promise.all([
     wordsIn(body, { aiClient, topic: 'coach', signal }),
-    readCoachLogbook({ store }, userId, today),
+    preferencesOf({ store }, userId, body),
+    readCoachFacts({ store }, userId, today),
     store.coachMessages.latest(userId, { count: REMEMBERED.messages }),
   ]);
 
-  const persona = body.persona ?? logbook.profile().persona;
   const conversation = earlier.map(({ role, text }) => ({
     role,
     text: fitText(text, REMEMBERED.characters),
   }));
-  const input = { persona, facts: coachFacts(logbook, today), conversation, message };
+  const input = { persona, facts, conversation, message };
   const reply = checkedAnswer(answerSchema, await aiClient.replyAsTrainer(input, signal));
 
   const createdAt = toTimestamp(clock.now());

@@ -1,4 +1,4 @@
-const MOST_POINTS = 60;
+const MOST_POINTS = 36;
 
 /** An even sample that keeps the first and the last point. A phone is too narrow for more. */
 export function thinned(points) {

@@ -1,6 +1,6 @@
 // The coach needs the last days in full, and from before them only each lift's bests. Those are
 // kept between calls, so that a message reads what has changed and not every year.
-import { COACH_DAYS } from '@platespeak/rules/coachFacts';
+import { COACH_DAYS, coachFacts } from '@platespeak/rules/coachFacts';
 import { createLogbook } from '@platespeak/rules/logbook';
 import { daysUpTo } from '@platespeak/rules/progress';
 import { recordKey } from '@platespeak/rules/recordSchemas';
@@ -35,9 +35,10 @@ function outdates(changes, kept) {
   return changes.records.some((each) => leavesAGap(each) && keptKeys.has(recordKey(each)));
 }
 
-export async function readCoachLogbook({ store }, userId, today) {
+export async function readCoachFacts({ store }, userId, today) {
   let kept = (await store.coachCache.find(userId)) ?? NONE_KEPT;
   let changes = await readAllAfter(store, userId, kept.cursor);
+  if (changes.records.length === 0 && kept.facts?.today === today) return kept.facts;
   if (outdates(changes, kept)) {
     kept = NONE_KEPT;
     changes = await readAllAfter(store, userId, 0);
@@ -49,8 +50,11 @@ export async function readCoachLogbook({ store }, userId, today) {
   const nearby = kept === NONE_KEPT ? [] : await store.records.onDays(userId, days);
   const logbook = createLogbook([...kept.records, ...changes.records, ...nearby]);
 
-  if (changes.cursor !== kept.cursor) {
-    await store.coachCache.put(userId, { cursor: changes.cursor, records: worthKeeping(logbook) });
-  }
-  return logbook;
+  const facts = coachFacts(logbook, today);
+  await store.coachCache.put(userId, {
+    cursor: changes.cursor,
+    records: worthKeeping(logbook),
+    facts,
+  });
+  return facts;
 }
