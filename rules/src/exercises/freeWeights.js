@@ -59,7 +59,7 @@ export const DUMBBELL = [
   ['Dumbbell Bench Press', 'dumbbell bench, dumbbell press, dumbbell chest press', 'flat'],
   ['Incline Dumbbell Press', 'incline dumbbell, incline dumbbell chest press', 'bench'],
   ['Decline Dumbbell Press', 'decline dumbbell', 'bench'],
-  ['Dumbbell Fly', 'fly', 'flat'],
+  ['Dumbbell Fly', 'fly', 'flat chest'],
   ['Incline Dumbbell Fly', 'incline fly', 'chest'],
   ['Dumbbell Pullover', 'pullover'],
   ['Dumbbell Shoulder Press', 'dumbbell overhead press, dumbbell ohp', 'standing'],

@@ -69,6 +69,10 @@ test('a set split by a pause is one transcript', () => {
   ]);
 });
 
+test('reps counted aloud do not join the set that follows', () => {
+  expect(play(['8, 9, 10', '10 reps of squats at 100'])[0].sets).toHaveLength(1);
+});
+
 test('words from long before are not joined to a set', () => {
   expect(play(['squat 3 sets of 5', { transcripts: ['at 100 kilos'], at: 60_000 }])).toEqual([]);
 });

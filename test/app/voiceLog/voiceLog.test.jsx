@@ -141,6 +141,13 @@ test('a readable partial is used when the final transcript is not', async () => 
   await eventually(phone.spoken, expect.stringContaining('Deadlift, 3 reps at 315 pounds.'));
 });
 
+test('the start of a longer sentence is not used in its place', async () => {
+  const phone = await openApp();
+  const sentence = 'squat 100 for 5, or maybe 6';
+  await say(phone, sentence, { alternatives: ['squat 100 for 5'] });
+  await eventually(() => server.aiClient.calls[0].input.transcript, sentence);
+});
+
 test('when the recognizer stalls, the words stay and nothing is charged', async () => {
   const phone = await openApp();
   await say(phone, 'squat 100 for 5', { ending: 'stalled' });

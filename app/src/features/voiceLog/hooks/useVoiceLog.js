@@ -14,7 +14,7 @@ import {
 import { useMoment } from '#src/shared/hooks/index.js';
 import { useAccount } from '#src/shared/state/index.js';
 import { showError } from '#src/shared/utils/toasts.js';
-import { firstReadable } from '../utils/hearing.js';
+import { firstReadable, wholeReadings } from '../utils/hearing.js';
 import { likelyMode } from '../utils/likelyMode.js';
 import { useTrainer } from './useTrainer.js';
 
@@ -76,7 +76,9 @@ export function useVoiceLog({ mode: openedFor, day }) {
   function hear({ transcripts, audio = null, ending = 'finished' }) {
     if (ending === 'denied') return change({ isMicDenied: true });
     const isForMeal = state.isModeChosen && state.mode === 'meal';
-    const read = isForMeal ? null : firstReadable(transcripts, readerContext(logbook));
+    const read = isForMeal
+      ? null
+      : firstReadable(wholeReadings(transcripts), readerContext(logbook));
     const words = read?.transcript ?? transcripts[0] ?? '';
     if (!audio && isSilence(words)) return change({ ...IDLE, error: NOT_UNDERSTOOD });
     if (ending !== 'finished') return change({ ...IDLE, words, error: CUT_SHORT });
@@ -91,15 +93,17 @@ export function useVoiceLog({ mode: openedFor, day }) {
     return ask(request);
   }
 
+  async function passOnReply(sets) {
+    const { error } = await trainer.reply(sets, state.asking);
+    // An error that was not on the card yet is shown now, since the sheet has closed.
+    if (error && state.isWaiting) showError(error);
+  }
+
   async function saveSets() {
     const problem = problemWith(planSchema, state.lines);
     if (problem) return showError(new Error(problem));
     const saved = await logOnceSure(setsOfLines(state.lines), 'voice');
-    // An error that was not on the card yet is shown now, since the sheet has closed.
-    if (saved)
-      trainer
-        .reply(saved.sets, state.asking)
-        .then(({ error }) => error && state.isWaiting && showError(error));
+    if (saved) passOnReply(saved.sets);
     return saved;
   }
 

@@ -1,10 +1,10 @@
 // Hands-free as a state machine: `respond(state, event, situation)` gives the next state and what
 // to do. The situation is `{ context, nextSet, doubtAbout }`, where `context` is the reader's.
 import { hasNumbers } from '@platespeak/rules/recordSchemas';
+import { soundsLikeASet } from '@platespeak/rules/setPhrase';
 import { spokenSets } from '@platespeak/rules/setText';
-import { plainWords } from '@platespeak/rules/silence';
 import { isCorrection, readVoiceCommand } from '@platespeak/rules/voiceCommand';
-import { firstReadable } from './hearing.js';
+import { firstReadable, wholeReadings } from './hearing.js';
 
 export const HANDS_FREE_START = { question: null, fragment: null, failures: 0 };
 
@@ -76,11 +76,6 @@ function understand(transcripts, { question, fragment }, situation) {
   return doubt ? { ask: log, actions: [say(doubt)] } : { actions: [log] };
 }
 
-/** A partial result that the final one goes on from is a cut-off sentence, not another reading. */
-function wholeReadings([best, ...others]) {
-  return [best, ...others.filter((other) => !plainWords(best).startsWith(plainWords(other)))];
-}
-
 function hear(state, { transcripts, ending, at }, situation) {
   if (ending in STOPS) return { state, actions: [STOPS[ending]] };
   const failures = ending === 'failed' ? state.failures + 1 : 0;
@@ -103,8 +98,11 @@ function hear(state, { transcripts, ending, at }, situation) {
     fragment: recent(state.fragment, FRAGMENT_MS),
   };
   const understood = understand(wholeReadings(transcripts), open, situation);
-  if (!understood)
-    return { state: { ...calm, fragment: { words: transcripts[0], at } }, actions: [] };
+  if (!understood) {
+    // Reps counted aloud must not join the set that follows them.
+    const fragment = soundsLikeASet(transcripts[0]) ? { words: transcripts[0], at } : null;
+    return { state: { ...calm, fragment }, actions: [] };
+  }
 
   const { ask, actions } = understood;
   return { state: { ...HANDS_FREE_START, question: ask ? { action: ask, at } : null }, actions };

@@ -1,4 +1,5 @@
 import { readSetPhrase } from '@platespeak/rules/setPhrase';
+import { plainWords } from '@platespeak/rules/silence';
 
 const GYM_HINTS = ['reps', 'sets', 'kilos', 'RPE', 'RDL', 'OHP', 'deadlift', 'squat', 'bench'];
 
@@ -19,4 +20,10 @@ export function firstReadable(transcripts, context) {
     if (sets) return { transcript, sets };
   }
   return null;
+}
+
+/** A partial result that the final one goes on from is a cut-off sentence, not another reading. */
+export function wholeReadings(transcripts) {
+  const isCutOff = (other) => plainWords(transcripts[0]).startsWith(plainWords(other));
+  return transcripts.filter((transcript, index) => index === 0 || !isCutOff(transcript));
 }
