@@ -22,8 +22,9 @@ export function launch(command, args, env) {
   const exited = once(child, 'close');
   const hasEnded = () => child.exitCode !== null || child.signalCode !== null;
   let output = '';
-  for (const stream of [child.stdout, child.stderr])
+  for (const stream of [child.stdout, child.stderr]) {
     stream.on('data', (chunk) => (output += chunk));
+  }
 
   return {
     pid: child.pid,
@@ -32,8 +33,9 @@ export function launch(command, args, env) {
 
     async printed(pattern) {
       for (let waited = 0; !pattern.test(output); waited += 50) {
-        if (hasEnded() || waited > START_MS)
+        if (hasEnded() || waited > START_MS) {
           throw new Error(`${pattern} was never printed:\n${output}`);
+        }
         await delay(50);
       }
       return [...output.matchAll(new RegExp(pattern, 'g'))].at(-1);

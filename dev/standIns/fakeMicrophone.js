@@ -10,9 +10,9 @@ export function createFakeMicrophone(way) {
     const reason = await new Promise((resolve) => {
       function hear(words, { alternatives = [], ending } = {}) {
         onLevel?.(0.6);
-        if (way() === 'recording')
+        if (way() === 'recording') {
           heard = { ...heard, audio: { base64: btoa(words), mimeType: 'audio/mp4' } };
-        else if (words) {
+        } else if (words) {
           heard = { ...heard, transcripts: [words, ...alternatives] };
           onWords(words);
         }

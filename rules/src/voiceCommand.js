@@ -61,8 +61,9 @@ function correctionOf(set, text) {
   ];
   const phrase = `${set.exercise} ${numbers.filter(Boolean).join(' ')}, ${text}`;
   const sets = readSetPhrase(phrase, { unit: set.unit, lastSet: set });
-  if (sets?.length !== 1 || exerciseKey(sets[0].exercise) !== exerciseKey(set.exercise))
+  if (sets?.length !== 1 || exerciseKey(sets[0].exercise) !== exerciseKey(set.exercise)) {
     return null;
+  }
   const { exercise, rpe, warmup, ...change } = sets[0];
   return { kind: 'correct', change };
 }

@@ -12,8 +12,9 @@ export const CSV_LIMIT_BYTES = 20 * 1024 * 1024;
 const LONGEST_WORKOUT_SECONDS = 365 * 86_400;
 
 function checkText(text) {
-  if (text.length > CSV_LIMIT_BYTES)
+  if (text.length > CSV_LIMIT_BYTES) {
     throw new Error('This file is over 20 MB, which is too large.');
+  }
   if (text.slice(0, 100).includes('\0')) {
     throw new Error(
       'This is not a CSV file in UTF-8. Use the original export, or save it as "CSV UTF-8".',
@@ -53,8 +54,9 @@ function addSet(workout, row, set) {
 
 function readRow(row, context) {
   if (row.overflows) return { reason: 'More cells than the header has' };
-  if (!context.dates.get(row.start))
+  if (!context.dates.get(row.start)) {
     return { reason: `The date "${fitText(row.start, 40)}" cannot be read` };
+  }
   if (!fitText(row.exercise, NAME_LIMIT)) return { reason: 'No exercise name' };
   return readSet(row, context);
 }

@@ -23,7 +23,8 @@ function toApiError(error) {
 
 export function answerError(error, request, reply) {
   const { statusCode, code, message } = toApiError(error);
-  if (statusCode >= 500)
+  if (statusCode >= 500) {
     request.log.error({ route: request.routeOptions.url, error: loggable(error) }, code);
+  }
   return reply.code(statusCode).send({ code, message });
 }

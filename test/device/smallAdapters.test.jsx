@@ -75,8 +75,9 @@ test('a session is kept until it is cleared', async () => {
 test('a connection that is not known yet counts as online', () => {
   const listener = jest.fn();
   network.subscribe(listener);
-  for (const isConnected of [null, false, true])
+  for (const isConnected of [null, false, true]) {
     NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
+  }
   expect(listener.mock.calls.flat()).toEqual([true, false, true]);
 });
 

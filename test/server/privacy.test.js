@@ -77,8 +77,9 @@ test('deleting an account clears it from every table', async () => {
   const before = await tablesHolding(account.user);
   await account.call('DELETE /v1/account');
   const left = await tablesHolding(account.user);
-  for (const table of Object.keys(before))
+  for (const table of Object.keys(before)) {
     assert.deepEqual([table, before[table], left[table]], [table, true, false]);
+  }
 });
 
 test('another phone cannot bring a deleted account back', async () => {

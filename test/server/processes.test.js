@@ -26,8 +26,9 @@ const settings = {
 
 async function untilAiIsAsked(count) {
   const asked = provider.requests.length;
-  for (let waited = 0; provider.requests.length < asked + count && waited < 2000; waited += 1)
+  for (let waited = 0; provider.requests.length < asked + count && waited < 2000; waited += 1) {
     await delay(5);
+  }
 }
 
 function cutConnections() {
@@ -95,8 +96,9 @@ test('through a kill and cut connections, every debit ends in one answer or one 
        WHERE entry.user_id = $1 AND entry.reason <> 'signupGift' GROUP BY ref_id, state`,
         [user.id],
       );
-      for (const { state, deltas } of requests)
+      for (const { state, deltas } of requests) {
         assert.deepEqual(deltas, { answered: [-1], refunded: [-1, 1] }[state]);
+      }
       const answered = requests.filter(({ state }) => state === 'answered').length;
       assert.ok(delivered <= answered && answered <= 10);
       assert.deepEqual((await survivor.call('GET /v1/credits', token)).body, {

@@ -80,8 +80,9 @@ test('three phones converge through faults, and lose no save except to a later e
       for (const saved of shownAsSaved) {
         const final = stored.get(recordKey(saved));
         assert.ok(final.updatedAt >= saved.updatedAt);
-        if (saved.type === 'setEntry' && !final.deletedAt)
+        if (saved.type === 'setEntry' && !final.deletedAt) {
           assert.ok(phones[0].logbook.set(saved.id));
+        }
       }
     },
   );

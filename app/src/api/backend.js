@@ -2,8 +2,9 @@ import { request } from './request.js';
 
 /** Every call that the app makes. docs/api.md has their bodies and answers. */
 export function createBackend({ baseUrl, fetch }) {
-  if (!baseUrl)
+  if (!baseUrl) {
     throw new Error('This build has no backend. Set EXPO_PUBLIC_BACKEND_URL, and build again.');
+  }
   const call = (method, path, body, token) =>
     request(fetch, { method, url: `${baseUrl}/v1${path}`, body, token });
 

@@ -21,10 +21,11 @@ function SessionGate() {
   const { session, error, retry, begin, end } = useSession();
   const logLink = useLogLink();
 
-  if (error)
+  if (error) {
     return (
       <FailureScreen message="Your sign-in could not be read from this phone." onRetry={retry} />
     );
+  }
   if (session === undefined) return null;
   if (session === null) return <SignInScreen onSignedIn={begin} />;
   return (

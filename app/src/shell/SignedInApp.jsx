@@ -48,13 +48,14 @@ export function SignedInApp({ logLink }) {
   const sync = useSync();
 
   const error = recent.error ?? history.error;
-  if (error)
+  if (error) {
     return (
       <FailureScreen
         message={error.message}
         onRetry={() => Promise.all([recent.refetch(), history.refetch()])}
       />
     );
+  }
   if (!recent.data) return <Loading message="Opening your log…" />;
   if (!onboardedAt) return <FirstVisit sync={sync} />;
   return (

@@ -19,8 +19,9 @@ export function createRecordCache(values) {
     const isOlder = otherPage && record.updatedAt < get(key).updatedAt;
     page.records.set(key, record);
     if (!isOlder) pageByKey.set(key, page);
-    if (otherPage && otherPage !== page)
+    if (otherPage && otherPage !== page) {
       staleCopies.push({ key, page: isOlder ? page : otherPage });
+    }
   }
 
   function adopt(name, records) {

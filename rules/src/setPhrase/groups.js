@@ -58,9 +58,9 @@ export function gatherGroups(tokens) {
     // "100 for 5, at 8": alone in its group, that 8 had to be taken for a weight.
     const isLoneAt = groups.length > 0 && next.facts.length === 1 && next.facts[0].followsAt;
     const facts = isLoneAt ? [{ ...next.facts[0], tag: 'at' }] : next.facts;
-    if (groups.length > 0 && continues(groups.at(-1), { ...next, facts }))
+    if (groups.length > 0 && continues(groups.at(-1), { ...next, facts })) {
       add(groups.at(-1), facts);
-    else groups.push(next);
+    } else groups.push(next);
   }
   return groups;
 }

@@ -44,8 +44,9 @@ function threeNumbers(tokens) {
     return weightTrails && couldBeSets(a) ? as('setCount repCount weight')(tokens) : UNSURE;
   }
   // Few people do ten sets of three, so "100x3x10" may have its sets in the middle.
-  if (c.value <= 6 || (couldBeSets(c) && b.value > 5))
+  if (c.value <= 6 || (couldBeSets(c) && b.value > 5)) {
     return as('weight repCount setCount')(tokens);
+  }
   const setsLead = !couldBeSets(c) && couldBeReps(c) && b.value <= 5 && a.value > c.value;
   return setsLead ? as('weight setCount repCount')(tokens) : UNSURE;
 }

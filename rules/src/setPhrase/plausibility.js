@@ -32,18 +32,21 @@ export function isPlausibleFact(fact, { kind, needsWeight }) {
   if (fact.tag === 'repCount') return !needsWeight || fact.value <= MOST_UNNAMED_REPS;
   if (fact.tag !== 'weight' || (fact.value === 0 && kind !== 'barbell')) return true;
   // "Leg press 3x10 at 8" gives an effort, and no weight.
-  if (fact.followsAt && couldBeEffort(fact) && ['machine', 'bodyweight'].includes(kind))
+  if (fact.followsAt && couldBeEffort(fact) && ['machine', 'bodyweight'].includes(kind)) {
     return false;
+  }
   return fact.value >= (LIGHTEST_UNNAMED[kind] ?? 1);
 }
 
 export function isPlausibleSet(set, { kind }) {
   const isTimeOrDistance = set.seconds !== null || set.meters !== null;
-  if (set.reps !== null && (isTimeOrDistance || ['hold', 'cardio', 'carry'].includes(kind)))
+  if (set.reps !== null && (isTimeOrDistance || ['hold', 'cardio', 'carry'].includes(kind))) {
     return false;
+  }
   if (isTimeOrDistance && COUNTS_REPS.includes(kind)) return false;
   const kilos = convertWeight(set.weight, set.unit, 'kg');
-  if (kilos > HEAVIEST_KG[kind] || (kind === 'barbell' && kilos > 0 && kilos < LIGHTEST_BAR_KG))
+  if (kilos > HEAVIEST_KG[kind] || (kind === 'barbell' && kilos > 0 && kilos < LIGHTEST_BAR_KG)) {
     return false;
+  }
   return spokenSetSchema.safeParse(set).success;
 }

@@ -24,8 +24,9 @@ export function numberIn(cell, decimalMark) {
 
 /** "90", "0:01:30", "1h 8m" or "1 h 46 min". */
 export function secondsIn(cell, decimalMark) {
-  if (cell.includes(':'))
+  if (cell.includes(':')) {
     return cell.split(':').reduce((total, part) => total * 60 + Number(part), 0);
+  }
   const spelled = cell.slice(0, 40).toLowerCase().replace('std', 'h');
   const parts = [...spelled.matchAll(/(\d+)\s*([hms])/g)];
   if (parts.length === 0) return Math.round(numberIn(cell, decimalMark));

@@ -25,8 +25,9 @@ export function readRows(fileText) {
   let line = 1;
   for (const [index, cells] of data.entries()) {
     const lines = linesIn(cells);
-    if (misquoted.has(index) && lines > 1)
+    if (misquoted.has(index) && lines > 1) {
       throw new Error(`A quotation mark on line ${line} is never closed.`);
+    }
     if (line > header.line && cells.some((cell) => cell.trim())) {
       const row = { line, overflows: cells.slice(header.width).some(Boolean) };
       for (const [role, position] of columns) row[role] = cells[position]?.trim() ?? '';

@@ -69,8 +69,9 @@ await eachStore(({ store, addUser }) => {
 
   test('the balance is the sum of the entries, each counted once', async () => {
     const { id } = await addUser();
-    for (const each of [entry(10, 'a'), entry(-3, 'b'), entry(10, 'a')])
+    for (const each of [entry(10, 'a'), entry(-3, 'b'), entry(10, 'a')]) {
       await store.ledger.add(id, each);
+    }
     assert.deepEqual(
       [await store.ledger.balance(id), await store.ledger.all(id)],
       [7, [entry(10, 'a'), entry(-3, 'b')]],
@@ -90,8 +91,9 @@ await eachStore(({ store, addUser }) => {
 
   test('an ended request is no longer in flight', async () => {
     const { id: userId } = await addUser();
-    for (const requestId of ['ended', 'open'])
+    for (const requestId of ['ended', 'open']) {
       await store.aiRequests.add({ userId, requestId, reason: 'coach', cost: 1, createdAt: NOON });
+    }
     await store.aiRequests.end(userId, 'ended', { state: 'answered', outcome: { text: 'Hi' } });
     assert.deepEqual(await store.aiRequests.inFlightBefore(LATER), [
       await store.aiRequests.find(userId, 'open'),

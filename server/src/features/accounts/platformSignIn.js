@@ -10,8 +10,9 @@ export async function signInWithPlatform(services, credential) {
 
   // An address opens its account, so it counts only where the provider vouches for it.
   const email = (await store.identities.emailOf(proved)) ?? proved.vouchedEmail;
-  if (!email)
+  if (!email) {
     throw refusal('That address is not confirmed. Sign in with an e-mailed code instead.');
+  }
 
   const refreshToken = await identity.refreshTokenFor(credential);
   const session = await startSession(services, email);

@@ -30,10 +30,11 @@ function Actions({ importing }) {
       </>
     );
   }
-  if (!preview?.records.length)
+  if (!preview?.records.length) {
     return (
       <Button icon={FileUp} label="Choose a file" busy={isBusy} onPress={importing.pickFile} />
     );
+  }
   return (
     <>
       <Button
@@ -56,8 +57,9 @@ function Actions({ importing }) {
 function Preview({ importing }) {
   const { name, preview, unit, isDone, isBusy } = importing;
   const { records, counts, span, namesUnit } = preview;
-  if (records.length === 0)
+  if (records.length === 0) {
     return <Notice title="Nothing new to import" message={`${name} adds nothing to your log.`} />;
+  }
   return (
     <>
       <Section title={isDone ? 'Imported' : 'Ready to import'} detail={name}>

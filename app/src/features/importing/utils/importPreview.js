@@ -6,8 +6,9 @@ const isJson = (fileText) => fileText.slice(0, 100).trim().startsWith('{');
 
 export function checkFileSize({ name, size }) {
   const limit = name.toLowerCase().endsWith('.json') ? EXPORT_LIMIT_BYTES : CSV_LIMIT_BYTES;
-  if (size > limit)
+  if (size > limit) {
     throw new Error(`This file is over ${limit / 1024 / 1024} MB, which is too large.`);
+  }
 }
 
 function readFile(fileText, { logbook, unit, timeZone }) {

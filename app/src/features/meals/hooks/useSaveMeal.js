@@ -18,8 +18,9 @@ export function useSaveMeal() {
   async function repeat({ id, eatenAt, ...meal }, day) {
     const draft = { ...meal, ...placeOn(day, meal.mealType, moment()) };
     const saved = await saveDraft(draft, draft);
-    if (saved)
+    if (saved) {
       showUndo(`Logged ${saved.name}`, () => save([{ ...saved, deletedAt: moment().timestamp }]));
+    }
     return saved;
   }
 

@@ -57,8 +57,9 @@ export function filledItem(item, mealName) {
 function eatenAtOf(draft, original, moment) {
   const isUnmoved = draft.time === original.time && draft.localDay === original.localDay;
   if (isUnmoved && draft.eatenAt) return draft.eatenAt;
-  if (draft.time === moment.localTime && draft.localDay === moment.localDay)
+  if (draft.time === moment.localTime && draft.localDay === moment.localDay) {
     return moment.timestamp;
+  }
   const time = readTypedTime(draft.time);
   if (!time) throw new Error(problemWith(fields.time, time));
   return timestampAt(draft.localDay, time, moment.timeZone);

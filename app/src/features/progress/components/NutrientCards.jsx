@@ -15,13 +15,14 @@ const NUTRIENTS = [
 export function NutrientCards({ logbook, today }) {
   const { days, loggedDays, average } = recentNutrition(logbook, { today, dayCount: DAYS });
   const targets = dailyTargets(logbook.goals());
-  if (!average)
+  if (!average) {
     return (
       <ChartCard
         title="Calories and protein"
         takeaway="Each finished day of meals appears here, against your goals."
       />
     );
+  }
 
   return NUTRIENTS.map(({ kind, title, unit }) => {
     const [field, goal] = [NUTRIENT_OF[kind], targets[kind]];

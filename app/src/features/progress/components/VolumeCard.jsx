@@ -10,10 +10,11 @@ export function VolumeCard({ logbook, today, unit }) {
   const weeks = weeklyVolume(logbook, { today, weeks: WEEKS, unit });
   const [before, last, current] = weeks.slice(-3).map(({ volume }) => volume);
   const most = Math.max(...weeks.map(({ volume }) => volume));
-  if (most === 0)
+  if (most === 0) {
     return (
       <ChartCard title="Weekly volume" takeaway="Weight times reps, week by week, appears here." />
     );
+  }
 
   return (
     <ChartCard

@@ -3,10 +3,12 @@ import { convertWeight } from '@platespeak/rules/weights';
 
 function measureFor({ best, bestE1rm }, unit) {
   const weightOf = (set) => convertWeight(set.weight, set.unit, unit);
-  if (isAssisted(best))
+  if (isAssisted(best)) {
     return { title: 'Least assistance', unit, valueOf: weightOf, pick: Math.min };
-  if (bestE1rm)
+  }
+  if (bestE1rm) {
     return { title: 'Estimated 1RM', unit, valueOf: (set) => estimatedOneRepMax(set, unit) };
+  }
   if (best.weight) return { title: 'Heaviest weight', unit, valueOf: weightOf };
   if (best.reps) return { title: 'Most reps', unit: 'reps', valueOf: (set) => set.reps };
   if (best.meters) return { title: 'Longest distance', unit: 'm', valueOf: (set) => set.meters };

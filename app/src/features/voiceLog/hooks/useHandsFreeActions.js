@@ -8,8 +8,9 @@ import { useAccount } from '#src/shared/state/index.js';
 import { useTrainer } from './useTrainer.js';
 
 function eventAfter({ answer, error }) {
-  if (error?.code === 'out_of_credits' || answer?.balance < CREDIT_COSTS.voiceWorkout)
+  if (error?.code === 'out_of_credits' || answer?.balance < CREDIT_COSTS.voiceWorkout) {
     return { kind: 'outOfCredits' };
+  }
   return error ? { kind: 'aiFailed' } : null;
 }
 

@@ -53,8 +53,9 @@ export function useVoiceLog({ mode: openedFor, day }) {
     latest.current = asking;
     change({ asking, isWaiting: true, error: null });
     const { answer, error } = await asking;
-    if (latest.current === asking)
+    if (latest.current === asking) {
       change({ isWaiting: false, ...(error ? { error } : cardOf(answer)) });
+    }
   }
 
   function ask({ mode, speech, lines }) {

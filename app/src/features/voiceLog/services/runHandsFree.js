@@ -32,8 +32,9 @@ export function runHandsFree({ listen, situation, perform, now }) {
       listening = listen();
       const heard = await listening.heard;
       await send({ kind: 'heard', ...heard, at: now() });
-      if (heard.ending === 'failed')
+      if (heard.ending === 'failed') {
         await new Promise((resolve) => setTimeout(resolve, RESTART_DELAY_MS));
+      }
     }
   }
 

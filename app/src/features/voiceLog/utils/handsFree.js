@@ -58,8 +58,9 @@ function understand(transcripts, { question, fragment }, situation) {
   const { context, doubtAbout } = situation;
   const command = readVoiceCommand(transcripts[0], context);
   if (question && command?.kind === 'yes') return { actions: [question.action] };
-  if (question && (command?.kind === 'no' || command?.kind === 'undo'))
+  if (question && (command?.kind === 'no' || command?.kind === 'undo')) {
     return { actions: [say('Okay, cancelled.')] };
+  }
 
   // A correction now is about the set in question, which has not been saved.
   const doubted = question?.action.transcript;
@@ -79,8 +80,9 @@ function understand(transcripts, { question, fragment }, situation) {
 function hear(state, { transcripts, ending, at }, situation) {
   if (ending in STOPS) return { state, actions: [STOPS[ending]] };
   const failures = ending === 'failed' ? state.failures + 1 : 0;
-  if (failures >= MOST_FAILURES)
+  if (failures >= MOST_FAILURES) {
     return { state, actions: [stop('I cannot hear you, so hands-free is off.')] };
+  }
 
   const calm = { ...state, failures };
   if (transcripts.length === 0) return { state: calm, actions: [] };
@@ -110,7 +112,8 @@ function hear(state, { transcripts, ending, at }, situation) {
 
 export function respond(state, event, situation) {
   if (event.kind === 'heard') return hear(state, event, situation);
-  if (event.kind === 'aiFailed')
+  if (event.kind === 'aiFailed') {
     return { state, actions: [say('The trainer could not answer. Your set is saved.')] };
+  }
   return { state, actions: [STOPS[event.kind]] };
 }

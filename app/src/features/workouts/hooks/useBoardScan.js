@@ -22,8 +22,9 @@ export function useBoardScan(onScanned) {
   }
 
   async function openCamera() {
-    if (canPayFor('photoScan'))
+    if (canPayFor('photoScan')) {
       setCamera({ state: (await photos.requestCamera()) ? 'open' : 'denied' });
+    }
   }
 
   const scanWith = (getPhoto) => async () => {

@@ -21,8 +21,9 @@ import { useBoardScan } from '../hooks/useBoardScan.js';
 function Picture({ scan }) {
   const { Viewfinder } = useServices().photos;
   const { camera, photo } = scan;
-  if (camera.state === 'open')
+  if (camera.state === 'open') {
     return <Viewfinder style={styles.picture} onReady={scan.setShutter} onError={showError} />;
+  }
   if (photo) {
     const uri = `data:${photo.mimeType};base64,${photo.base64}`;
     return <Image alt="Your photo" resizeMode="contain" source={{ uri }} style={styles.picture} />;

@@ -54,8 +54,9 @@ export function doubtAbout(sets, logbook) {
     const [said, most, last] = [set, lift.heaviest, lift.lastSet].map(kilosOf);
     const isFarAbove = said > most * FAR.above && said - most > FAR.kilos;
     const isFarBelow = !set.warmup && said < last * FAR.below && last - said > FAR.kilos;
-    if (isFarAbove || isFarBelow)
+    if (isFarAbove || isFarBelow) {
       return `${spokenSets([set])} That is far from your usual weight. Is it right?`;
+    }
   }
   return null;
 }

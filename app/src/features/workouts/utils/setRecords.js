@@ -71,8 +71,9 @@ export function recordsForSets(sets, { workout: active, source, moment }) {
       exercises.push(exercise);
       records.push(exercise);
     }
-    if (!exercise.sets.some(isOpen))
+    if (!exercise.sets.some(isOpen)) {
       exercise.sets.push(newSet(exercise, moment, { warmup: Boolean(set.warmup) }));
+    }
 
     const place = exercise.sets.findIndex(isOpen);
     exercise.sets[place] = {
@@ -88,8 +89,9 @@ export function recordsForSets(sets, { workout: active, source, moment }) {
 
 function prefilled(planned, lastTime, followsLastTime) {
   const isUnloaded = !needsWeight(findExercise(planned.exercise)?.kind);
-  if (!lastTime)
+  if (!lastTime) {
     return { ...numbersOf(planned), weight: planned.weight ?? (isUnloaded ? 0 : null) };
+  }
   const isOpen = !planned.reps && !planned.seconds && !planned.meters;
   const effort = isOpen || followsLastTime(lastTime) ? lastTime : planned;
   const load = planned.weight === null || followsLastTime(lastTime) ? lastTime : planned;
