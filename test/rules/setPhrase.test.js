@@ -37,6 +37,7 @@ describe('word order', () =>
     I did three sets of ten reps on the bench at one thirty five => Bench Press 3: 135 lb × 10
     12 reps of hammer curls at 30 => Hammer Curl 1: 30 lb × 12
     bench press with dumbbells, 60 for 10 => Dumbbell Bench Press 1: 60 lb × 10
+    heavy squat 3x5 at 225, 3 minutes rest => Squat 3: 225 lb × 5
     squat 225 for 5, twice => Squat 2: 225 lb × 5`));
 
 describe('numbers as lifters say them', () =>
@@ -126,6 +127,8 @@ describe('what it must not guess', () =>
     squat 3x5 at 8 => null
     leg press 4 plates for 10 => null
     bench 45 each side for 10 => null
+    plank 60, 45, 30 seconds => null
+    dips 12 for 3 => null
     bench 100x3x10 => null
     squat 2250 for 5 => null
     my friend benched 225 pounds for 5 reps => null

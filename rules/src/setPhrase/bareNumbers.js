@@ -62,7 +62,8 @@ function listOfReps(facts, { exercise, previous }) {
 }
 
 /** "3 sets of 5 at 100, 105 and 110". */
-function listOfWeights(facts) {
+function listOfWeights(facts, { exercise }) {
+  if (!exercise.needsWeight && !has(facts, 'weight')) return facts;
   const list = withTag(facts, 'n|weight');
   const isSteady = list.every(
     ({ value }, index) => index === 0 || ratioBetween(value, list[index - 1].value) < 2,

@@ -92,6 +92,8 @@ const compounds = stageOf([
     'seconds n',
     ([larger, smaller], { after }) => after(1).tag !== 'x' && joinTimes(larger, smaller),
   ],
+  ['rest seconds|clock', () => []],
+  ['seconds|clock rest', (_, { after }) => !isOneOf(after(1), 'seconds|clock') && []],
   ['weight plus', ([weight, plus]) => weight.value === 0 && plus],
   ['weight perSide', ([weight]) => weight.isOnBar && weight],
   ['and', () => ({ tag: ',' })],

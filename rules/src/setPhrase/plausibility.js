@@ -35,6 +35,8 @@ export function isPlausibleFact(fact, { kind, needsWeight }) {
   if (fact.followsAt && couldBeEffort(fact) && ['machine', 'bodyweight'].includes(kind)) {
     return false;
   }
+  // "Dips 12 for 3" may be three sets of twelve.
+  if (!needsWeight && !fact.followsAt && fact.value < 20) return false;
   return fact.value >= (LIGHTEST_UNNAMED[kind] ?? 1);
 }
 

@@ -86,6 +86,9 @@ export const MEANINGS = {
   heavier: ['heavier'],
   lighter: list('lighter | less'),
   more: ['more'],
+  'lb more': ['more pounds'],
+  'kg more': ['more kilos'],
+  rest: list('rest | rested | rested for | of rest'),
   same: list(`same | again | same thing | same set | repeat | repeat that | ditto | as before |
     as last set | as the last set | as the last one | repeat last set | repeat the last set |
     another set | another one | like that`),
@@ -102,7 +105,7 @@ export const MEANINGS = {
     in | it | that | thats | was | were | as | this time | today | each | all | total | also | held |
     hold | weight | extra | added weight | assistance | assist | across | lets see | to failure | pr |
     new pr | pb | easy | solid | nice | felt good | felt easy | felt heavy | felt great | felt hard |
-    superset | with a belt | belt | belted | with straps | $ |
+    heavy | light | superset | with a belt | belt | belted | with straps | $ |
     knocked out | banged out | : | ( | ) | [ | ] | " | =`),
 };
 
@@ -135,5 +138,5 @@ export const EVERYDAY_WORDS = new Set(
     those | there | here | yesterday | tomorrow | tonight | week | weeks | month | year | years | day |
     days | ago | time | used | usually | said | says | think | thanks | thank | bought | lost | gained |
     weigh | weighs | weighed | cost | costs | call | meet | see | give | take | wants | does | until |
-    after | before | from | than | max | rest | timer | break | undo | delete | remove | cancel | its`),
+    after | before | from | than | max | timer | break | undo | delete | remove | cancel | its`),
 );
