@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 // These packages are published untranspiled.
 const TRANSFORMED = [
   'react-native',
@@ -38,5 +40,7 @@ export default {
   projects: [project('ios'), project('android')],
   // A file's first test also loads React Native, which is slow until Babel's cache is warm.
   testTimeout: 120_000,
+  // Each worker has a server, and PostgreSQL allows 100 connections unless told otherwise.
+  maxWorkers: Math.min(6, Math.max(2, availableParallelism() - 1)),
   workerIdleMemoryLimit: '1500MB',
 };

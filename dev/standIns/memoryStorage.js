@@ -10,9 +10,6 @@ export function createMemoryStorage(entries = []) {
     async setItem(key, value) {
       values.set(key, value);
     },
-    async removeItem(key) {
-      values.delete(key);
-    },
     async multiRemove(keys) {
       for (const key of keys) values.delete(key);
     },

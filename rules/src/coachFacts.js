@@ -1,5 +1,5 @@
 // What the coach is told about a user. Every sum is done here, and written short for small models.
-import { dailyTargets, DAILY_GOAL_KINDS } from './goals.js';
+import { DAILY_GOAL_KINDS, dailyTargets } from './goals.js';
 import { mealTotals } from './meals.js';
 import { roundTo } from './numbers.js';
 import { estimatedOneRepMax } from './personalRecords.js';
@@ -79,12 +79,12 @@ export function coachFacts(logbook, today) {
     records: logbook
       .lifts()
       .slice(0, MOST_LIFTS)
-      .map(({ name, best, heaviest, bestE1rm }) => ({
+      .map(({ name, best, heaviest, bestByEstimate }) => ({
         exercise: name,
         bestSet: `${setText(best, unit)} on ${best.localDay}`,
         heaviestSet: setText(heaviest, unit),
         estimated1RM:
-          bestE1rm && weightText(roundTo(estimatedOneRepMax(bestE1rm.set, unit), 1), unit),
+          bestByEstimate && weightText(roundTo(estimatedOneRepMax(bestByEstimate, unit), 1), unit),
       })),
   };
 }

@@ -64,9 +64,8 @@ export function bestsAfter(set, bests) {
 /** What Progress shows for a lift. With nothing but warm-ups, the last set stands in. */
 export function headlineRecords(bests, lastSet) {
   const heaviest = bests.assistance ?? bests.heaviest ?? lastSet;
-  const { oneRepMax } = bests;
   return {
-    bestE1rm: oneRepMax ? { kg: estimatedOneRepMax(oneRepMax), set: oneRepMax } : null,
+    bestByEstimate: bests.oneRepMax ?? null,
     heaviest,
     best: MEASURES_BY_RANK.map((measure) => bests[measure]).find(Boolean) ?? heaviest,
   };

@@ -1,8 +1,8 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { layout, space, text } from '../theme/index.js';
 
-/** A label above its cards, with a short `detail` or an `action` at its right. */
-export function Section({ title, detail, action, children }) {
+/** A label above its cards, with a short `detail` at its right. */
+export function Section({ title, detail, children }) {
   return (
     <View style={layout.stack}>
       <View style={styles.heading}>
@@ -10,7 +10,6 @@ export function Section({ title, detail, action, children }) {
           {title}
         </Text>
         {Boolean(detail) && <Text style={text.detail}>{detail}</Text>}
-        {action}
       </View>
       {children}
     </View>

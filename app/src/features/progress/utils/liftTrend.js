@@ -1,12 +1,12 @@
 import { estimatedOneRepMax, isAssisted } from '@platespeak/rules/personalRecords';
 import { convertWeight } from '@platespeak/rules/weights';
 
-function measureFor({ best, bestE1rm }, unit) {
+function measureFor({ best, bestByEstimate }, unit) {
   const weightOf = (set) => convertWeight(set.weight, set.unit, unit);
   if (isAssisted(best)) {
     return { title: 'Least assistance', unit, valueOf: weightOf, pick: Math.min };
   }
-  if (bestE1rm) {
+  if (bestByEstimate) {
     return { title: 'Estimated 1RM', unit, valueOf: (set) => estimatedOneRepMax(set, unit) };
   }
   if (best.weight) return { title: 'Heaviest weight', unit, valueOf: weightOf };
