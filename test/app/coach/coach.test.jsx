@@ -96,6 +96,20 @@ test('a set that had not synced yet reaches the coach', async () => {
   );
 });
 
+test('the user is told when a set could not be synced for the coach', async () => {
+  const phone = await openApp();
+  await startEmptyWorkout();
+  phone.send = (url, options) =>
+    url.endsWith('/sync')
+      ? Promise.reject(new Error('No signal'))
+      : outsideJest.fetch(url, options);
+  await quickEnter('squat 140 for 2');
+  await press('Back');
+  await openTab('AI Coach');
+  await ask('How was that?');
+  await see(/may not see your latest changes/);
+});
+
 test('a proposed workout can be started', async () => {
   await openCoach();
   replyWith({ proposal: WORKOUT });

@@ -3,20 +3,22 @@ import { useState } from 'react';
 import { usePaidCall } from '#src/features/credits/index.js';
 import { useKeptQuery } from '#src/shared/hooks/index.js';
 import { useAccount, useProfile, useToday } from '#src/shared/state/index.js';
-import { showError } from '#src/shared/utils/toasts.js';
+import { showError, showMessage } from '#src/shared/utils/toasts.js';
 
 const MESSAGES = 'coachMessages';
 
 // New sets go first in a sync, so this is enough even while an import is uploading.
 const LONGEST_WAIT_FOR_SYNC_MS = 3000;
 
-function sendUnsent(store) {
-  if (store.getState().unsentCount === 0) return null;
-  // If the sync fails, so will the message, and that failure is shown.
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, LONGEST_WAIT_FOR_SYNC_MS);
-    Promise.allSettled([store.sync()]).then(() => resolve(clearTimeout(timer)));
-  });
+async function sendUnsent(store) {
+  if (store.getState().unsentCount === 0) return;
+  const syncing = store
+    .sync()
+    .catch(() => showMessage('The coach may not see your latest changes, which have not synced.'));
+  await Promise.race([
+    syncing,
+    new Promise((resolve) => setTimeout(resolve, LONGEST_WAIT_FOR_SYNC_MS)),
+  ]);
 }
 
 const withoutRepeats = (messages) => [
